@@ -1,0 +1,15 @@
+package: api
+output: api.gen.go
+generate:
+  models: true
+  gin-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  skip-prune: true
+  # The event stream has a plain Gin handler.
+  exclude-operation-ids: [streamEvents]
+  prefer-skip-optional-pointer-on-container-types: true
+  additional-initialisms: [IDs, UTC]
