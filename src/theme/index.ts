@@ -14,6 +14,9 @@ export const colors = {
   headerGradientEnd: '#00332D',
   headerControl: '#00201C',
   headerMutedText: '#B5E3DC',
+  track: '#383838',
+  switchTrack: '#4A4A4A',
+  checkboxBorder: '#8E9493',
   badge: '#D32F2F',
   scrim: 'rgba(0, 0, 0, 0.6)',
 } as const;
@@ -32,6 +35,22 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
+const textColors = {
+  default: colors.text,
+  muted: colors.mutedText,
+  headerMuted: colors.headerMutedText,
+  onButton: colors.buttonText,
+} as const;
+
+/** Semantic colour of text and icons. A tone stands for its foreground. */
+export type ForegroundColor = keyof typeof textColors | Tone;
+
+const isTone = (color: ForegroundColor): color is Tone => color in tones;
+
+export function getForegroundColor(color: ForegroundColor): string {
+  return isTone(color) ? tones[color].foreground : textColors[color];
+}
+
 export const fontFamilies = {
   regular: 'NotoSans_400Regular',
   medium: 'NotoSans_500Medium',
@@ -46,6 +65,8 @@ export const typography = {
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 24 },
   bodyMedium: { fontFamily: fontFamilies.medium, fontSize: 16, lineHeight: 24 },
   bodyStrong: { fontFamily: fontFamilies.semibold, fontSize: 16, lineHeight: 24 },
+  button: { fontFamily: fontFamilies.semibold, fontSize: 17, lineHeight: 24 },
+  captionStrong: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fontFamilies.medium, fontSize: 14, lineHeight: 20 },
   tab: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 18 },
 } as const satisfies Record<string, TextStyle>;
