@@ -1,0 +1,49 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/theme';
+
+import type { Option } from './option';
+import { SearchField } from './SearchField';
+
+interface SearchableOptionsProps<Value extends string> {
+  options: readonly Option<Value>[];
+  renderOption: (option: Option<Value>) => ReactElement;
+}
+
+/** The search field and virtualized list of a long OptionSheet. */
+export function SearchableOptions<Value extends string>({
+  options,
+  renderOption,
+}: SearchableOptionsProps<Value>) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const normalizedQuery = query.trim().toLowerCase();
+  const matches = options.filter(({ label, subtitle = '' }) =>
+    `${label} ${subtitle}`.toLowerCase().includes(normalizedQuery),
+  );
+
+  return (
+    <>
+      <SearchField label={t('form.search')} value={query} onChangeText={setQuery} />
+      <BottomSheetFlatList
+        data={matches}
+        keyExtractor={(option: Option<Value>) => option.value}
+        renderItem={({ item }: { item: Option<Value> }) => renderOption(item)}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={14}
+        ListEmptyComponent={
+          <Text color="muted" align="center" style={styles.empty}>
+            {t('form.noMatches')}
+          </Text>
+        }
+        style={styles.list}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 }, empty: { padding: spacing.xl } });

@@ -1,0 +1,148 @@
+import {
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, use, useCallback, useEffect, useRef } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { colors, radii, spacing } from '@/theme';
+
+import { SheetBackdrop } from './SheetBackdrop';
+import { IsInSheetContext, RegisterSheetContext } from './sheetContexts';
+import { useSheetPresentation } from './useSheetPresentation';
+
+const tallSnapPoints = ['90%'];
+
+export interface SheetModalProps {
+  visible: boolean;
+  /** Called on a backdrop press, Android back or a swipe down. Must set `visible` to false. */
+  onClose: () => void;
+  /** Called when the closing animation has ended. */
+  onHidden?: () => void;
+  title?: string;
+  subtitle?: string;
+  /** A fixed height and no scroll view, for content that has its own BottomSheetFlatList. */
+  tall?: boolean;
+  /** Disables the swipe down, so that `onClose` may leave the sheet open. */
+  locked?: boolean;
+  /** Disables dragging by the content, for content with its own vertical gesture. */
+  dragByHandleOnly?: boolean;
+  children: ReactNode;
+}
+
+/** The one wrapper of BottomSheetModal. Screens use Sheet, which adds the discard question. */
+export function SheetModal({
+  visible,
+  onClose,
+  onHidden,
+  title,
+  subtitle,
+  tall,
+  locked,
+  dragByHandleOnly,
+  children,
+}: SheetModalProps) {
+  const insets = useSafeAreaInsets();
+  const registerSheet = use(RegisterSheetContext);
+  const presentationProps = useSheetPresentation(visible, onClose, onHidden);
+
+  // A stable callback keeps the backdrop mounted, and the back handlers in stacking order.
+  const onCloseRef = useRef(onClose);
+  useEffect(() => {
+    onCloseRef.current = onClose;
+  });
+  const requestClose = useCallback(() => onCloseRef.current(), []);
+
+  useEffect(() => (visible ? registerSheet?.() : undefined), [visible, registerSheet]);
+
+  useEffect(() => {
+    if (!visible) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [visible, requestClose]);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
+    [requestClose],
+  );
+
+  const content = (
+    <View
+      role="dialog"
+      aria-label={title}
+      onAccessibilityEscape={requestClose}
+      style={[styles.content, tall && styles.tall, { paddingBottom: insets.bottom + spacing.lg }]}
+    >
+      {title ? (
+        <Stack gap="xs">
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+        </Stack>
+      ) : null}
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      {...presentationProps}
+      // The default merges the whole content into one screen reader element.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.sm}
+      snapPoints={tall ? tallSnapPoints : undefined}
+      enableDynamicSizing={!tall}
+      enablePanDownToClose={!locked}
+      enableContentPanningGesture={!dragByHandleOnly}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+    >
+      {tall ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+// The library's background and handle expose untranslated screen reader elements.
+function SheetBackground() {
+  return <View style={[StyleSheet.absoluteFill, styles.background]} />;
+}
+
+function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
+const styles = StyleSheet.create({
+  background: {
+    pointerEvents: 'none',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radii.round,
+    backgroundColor: colors.fieldBorder,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  tall: { flex: 1 },
+});
