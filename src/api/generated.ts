@@ -1,458 +1,546 @@
 import { baseApi as api } from './baseApi';
-const injectedRtkApi = api.injectEndpoints({
-  endpoints: (build) => ({
-    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
-      query: () => ({ url: `/healthz` }),
-    }),
-    getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
-      query: () => ({ url: `/readyz` }),
-    }),
-    login: build.mutation<LoginApiResponse, LoginApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/login`,
-        method: 'POST',
-        body: queryArg.loginInput,
+export const addTagTypes = [
+  'operations',
+  'session',
+  'me',
+  'users',
+  'tasks',
+  'media',
+  'issues',
+  'visitors',
+  'service_requests',
+  'alerts',
+  'events',
+  'progress',
+  'reports',
+  'task_sets',
+  'centres',
+  'timezones',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/healthz` }),
+        providesTags: ['operations'],
+      }),
+      getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+        query: () => ({ url: `/readyz` }),
+        providesTags: ['operations'],
+      }),
+      login: build.mutation<LoginApiResponse, LoginApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/login`,
+          method: 'POST',
+          body: queryArg.loginInput,
+        }),
+        invalidatesTags: ['session'],
+      }),
+      refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/refresh`,
+          method: 'POST',
+          body: queryArg.refreshTokenInput,
+        }),
+        invalidatesTags: ['session'],
+      }),
+      logout: build.mutation<LogoutApiResponse, LogoutApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/logout`,
+          method: 'POST',
+          body: queryArg.refreshTokenInput,
+        }),
+        invalidatesTags: ['session'],
+      }),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-reset`,
+          method: 'POST',
+          body: queryArg.passwordResetInput,
+        }),
+        invalidatesTags: ['session'],
+      }),
+      confirmPasswordReset: build.mutation<
+        ConfirmPasswordResetApiResponse,
+        ConfirmPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-reset/confirm`,
+          method: 'POST',
+          body: queryArg.passwordResetConfirmationInput,
+        }),
+        invalidatesTags: ['session'],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ['me'],
+      }),
+      changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: 'PUT',
+          body: queryArg.passwordChangeInput,
+        }),
+        invalidatesTags: ['me'],
+      }),
+      setPushTokens: build.mutation<SetPushTokensApiResponse, SetPushTokensApiArg>({
+        query: (queryArg) => ({
+          url: `/me/push-tokens`,
+          method: 'PUT',
+          body: queryArg.pushTokensInput,
+        }),
+        invalidatesTags: ['session'],
+      }),
+      listMyDeletionRequests: build.query<
+        ListMyDeletionRequestsApiResponse,
+        ListMyDeletionRequestsApiArg
+      >({
+        query: () => ({ url: `/me/deletion-requests` }),
+        providesTags: ['users'],
+      }),
+      createDeletionRequest: build.mutation<
+        CreateDeletionRequestApiResponse,
+        CreateDeletionRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/deletion-requests`,
+          method: 'POST',
+          body: queryArg.clientWrite,
+        }),
+        invalidatesTags: ['users'],
+      }),
+      getChecklist: build.query<GetChecklistApiResponse, GetChecklistApiArg>({
+        query: () => ({ url: `/tasks/today` }),
+        providesTags: ['tasks'],
+      }),
+      getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['tasks'],
+      }),
+      completeTask: build.mutation<CompleteTaskApiResponse, CompleteTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.id))}/complete`,
+          method: 'POST',
+          body: queryArg.taskCompletionInput,
+        }),
+        invalidatesTags: ['tasks'],
+      }),
+      undoTask: build.mutation<UndoTaskApiResponse, UndoTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.id))}/undo`,
+          method: 'POST',
+          body: queryArg.taskUndoInput,
+        }),
+        invalidatesTags: ['tasks'],
+      }),
+      attachTaskPhoto: build.mutation<AttachTaskPhotoApiResponse, AttachTaskPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.id))}/photo`,
+          method: 'PUT',
+          body: queryArg.taskPhotoInput,
+        }),
+        invalidatesTags: ['tasks'],
+      }),
+      uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: 'POST',
+          body: queryArg.photoUploadInput,
+        }),
+        invalidatesTags: ['media'],
+      }),
+      getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.photoKey))}`,
+          params: {
+            size: queryArg.size,
+          },
+        }),
+        providesTags: ['media'],
+      }),
+      listIssues: build.query<ListIssuesApiResponse, ListIssuesApiArg>({
+        query: (queryArg) => ({
+          url: `/issues`,
+          params: {
+            status: queryArg.status,
+            centreId: queryArg.centreId,
+            scope: queryArg.scope,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['issues'],
+      }),
+      createIssue: build.mutation<CreateIssueApiResponse, CreateIssueApiArg>({
+        query: (queryArg) => ({
+          url: `/issues`,
+          method: 'POST',
+          body: queryArg.issueInput,
+        }),
+        invalidatesTags: ['issues'],
+      }),
+      getIssue: build.query<GetIssueApiResponse, GetIssueApiArg>({
+        query: (queryArg) => ({
+          url: `/issues/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['issues'],
+      }),
+      transitionIssue: build.mutation<TransitionIssueApiResponse, TransitionIssueApiArg>({
+        query: (queryArg) => ({
+          url: `/issues/${encodeURIComponent(String(queryArg.id))}/transitions`,
+          method: 'POST',
+          body: queryArg.issueTransitionInput,
+        }),
+        invalidatesTags: ['issues'],
+      }),
+      assignIssue: build.mutation<AssignIssueApiResponse, AssignIssueApiArg>({
+        query: (queryArg) => ({
+          url: `/issues/${encodeURIComponent(String(queryArg.id))}/assignee`,
+          method: 'PUT',
+          body: queryArg.issueAssigneeInput,
+        }),
+        invalidatesTags: ['issues'],
+      }),
+      addIssueUpdate: build.mutation<AddIssueUpdateApiResponse, AddIssueUpdateApiArg>({
+        query: (queryArg) => ({
+          url: `/issues/${encodeURIComponent(String(queryArg.id))}/updates`,
+          method: 'POST',
+          body: queryArg.issueUpdateInput,
+        }),
+        invalidatesTags: ['issues'],
+      }),
+      listVisitors: build.query<ListVisitorsApiResponse, ListVisitorsApiArg>({
+        query: (queryArg) => ({
+          url: `/visitors`,
+          params: {
+            centreId: queryArg.centreId,
+            date: queryArg.date,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['visitors'],
+      }),
+      createVisitor: build.mutation<CreateVisitorApiResponse, CreateVisitorApiArg>({
+        query: (queryArg) => ({
+          url: `/visitors`,
+          method: 'POST',
+          body: queryArg.visitorInput,
+        }),
+        invalidatesTags: ['visitors'],
+      }),
+      checkOutVisitor: build.mutation<CheckOutVisitorApiResponse, CheckOutVisitorApiArg>({
+        query: (queryArg) => ({
+          url: `/visitors/${encodeURIComponent(String(queryArg.id))}/check-out`,
+          method: 'POST',
+          body: queryArg.visitorCheckOutInput,
+        }),
+        invalidatesTags: ['visitors'],
+      }),
+      listServiceRequests: build.query<ListServiceRequestsApiResponse, ListServiceRequestsApiArg>({
+        query: (queryArg) => ({
+          url: `/service-requests`,
+          params: {
+            status: queryArg.status,
+            centreId: queryArg.centreId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['service_requests'],
+      }),
+      createServiceRequest: build.mutation<
+        CreateServiceRequestApiResponse,
+        CreateServiceRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/service-requests`,
+          method: 'POST',
+          body: queryArg.serviceRequestInput,
+        }),
+        invalidatesTags: ['service_requests'],
+      }),
+      getServiceRequest: build.query<GetServiceRequestApiResponse, GetServiceRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/service-requests/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['service_requests'],
+      }),
+      setServiceRequestStatus: build.mutation<
+        SetServiceRequestStatusApiResponse,
+        SetServiceRequestStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/service-requests/${encodeURIComponent(String(queryArg.id))}/status`,
+          method: 'PUT',
+          body: queryArg.serviceRequestStatusInput,
+        }),
+        invalidatesTags: ['service_requests'],
+      }),
+      listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
+        query: (queryArg) => ({
+          url: `/alerts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['alerts'],
+      }),
+      markAlertsRead: build.mutation<MarkAlertsReadApiResponse, MarkAlertsReadApiArg>({
+        query: (queryArg) => ({
+          url: `/alerts/read`,
+          method: 'POST',
+          body: queryArg.alertsReadInput,
+        }),
+        invalidatesTags: ['alerts'],
+      }),
+      streamEvents: build.query<StreamEventsApiResponse, StreamEventsApiArg>({
+        query: () => ({ url: `/events` }),
+        providesTags: ['events'],
+      }),
+      getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+        query: (queryArg) => ({
+          url: `/dashboard`,
+          params: {
+            centreId: queryArg.centreId,
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ['progress'],
+      }),
+      listEmployees: build.query<ListEmployeesApiResponse, ListEmployeesApiArg>({
+        query: (queryArg) => ({
+          url: `/employees`,
+          params: {
+            centreId: queryArg.centreId,
+            date: queryArg.date,
+            sort: queryArg.sort,
+            order: queryArg.order,
+            search: queryArg.search,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['progress'],
+      }),
+      getEmployeeTasks: build.query<GetEmployeeTasksApiResponse, GetEmployeeTasksApiArg>({
+        query: (queryArg) => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}/tasks`,
+          params: {
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ['progress'],
+      }),
+      getReportSummary: build.query<GetReportSummaryApiResponse, GetReportSummaryApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/summary`,
+          params: {
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+            centreId: queryArg.centreId,
+          },
+        }),
+        providesTags: ['reports'],
+      }),
+      exportRecords: build.query<ExportRecordsApiResponse, ExportRecordsApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/export`,
+          params: {
+            recordType: queryArg.recordType,
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+            centreId: queryArg.centreId,
+          },
+        }),
+        providesTags: ['reports'],
+      }),
+      listTaskSets: build.query<ListTaskSetsApiResponse, ListTaskSetsApiArg>({
+        query: () => ({ url: `/task-sets` }),
+        providesTags: ['task_sets'],
+      }),
+      createTaskSet: build.mutation<CreateTaskSetApiResponse, CreateTaskSetApiArg>({
+        query: (queryArg) => ({
+          url: `/task-sets`,
+          method: 'POST',
+          body: queryArg.taskSetInput,
+        }),
+        invalidatesTags: ['task_sets'],
+      }),
+      getTaskSet: build.query<GetTaskSetApiResponse, GetTaskSetApiArg>({
+        query: (queryArg) => ({
+          url: `/task-sets/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['task_sets'],
+      }),
+      updateTaskSet: build.mutation<UpdateTaskSetApiResponse, UpdateTaskSetApiArg>({
+        query: (queryArg) => ({
+          url: `/task-sets/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.taskSetUpdateInput,
+        }),
+        invalidatesTags: ['task_sets'],
+      }),
+      deleteTaskSet: build.mutation<DeleteTaskSetApiResponse, DeleteTaskSetApiArg>({
+        query: (queryArg) => ({
+          url: `/task-sets/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['task_sets'],
+      }),
+      listAssignments: build.query<ListAssignmentsApiResponse, ListAssignmentsApiArg>({
+        query: (queryArg) => ({
+          url: `/task-sets/${encodeURIComponent(String(queryArg.id))}/assignments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['task_sets'],
+      }),
+      createAssignments: build.mutation<CreateAssignmentsApiResponse, CreateAssignmentsApiArg>({
+        query: (queryArg) => ({
+          url: `/task-sets/${encodeURIComponent(String(queryArg.id))}/assignments`,
+          method: 'POST',
+          body: queryArg.assignmentInput,
+        }),
+        invalidatesTags: ['task_sets'],
+      }),
+      endAssignment: build.mutation<EndAssignmentApiResponse, EndAssignmentApiArg>({
+        query: (queryArg) => ({
+          url: `/assignments/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['task_sets'],
+      }),
+      listAbsences: build.query<ListAbsencesApiResponse, ListAbsencesApiArg>({
+        query: (queryArg) => ({
+          url: `/absences`,
+          params: {
+            userId: queryArg.userId,
+            centreId: queryArg.centreId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['progress'],
+      }),
+      createAbsence: build.mutation<CreateAbsenceApiResponse, CreateAbsenceApiArg>({
+        query: (queryArg) => ({
+          url: `/absences`,
+          method: 'POST',
+          body: queryArg.absenceInput,
+        }),
+        invalidatesTags: ['progress'],
+      }),
+      cancelAbsence: build.mutation<CancelAbsenceApiResponse, CancelAbsenceApiArg>({
+        query: (queryArg) => ({
+          url: `/absences/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['progress'],
+      }),
+      listCentres: build.query<ListCentresApiResponse, ListCentresApiArg>({
+        query: () => ({ url: `/centres` }),
+        providesTags: ['centres'],
+      }),
+      listCentreMembers: build.query<ListCentreMembersApiResponse, ListCentreMembersApiArg>({
+        query: (queryArg) => ({
+          url: `/centres/${encodeURIComponent(String(queryArg.id))}/members`,
+        }),
+        providesTags: ['users'],
+      }),
+      listTimezones: build.query<ListTimezonesApiResponse, ListTimezonesApiArg>({
+        query: () => ({ url: `/timezones` }),
+        providesTags: ['timezones'],
+      }),
+      createCentre: build.mutation<CreateCentreApiResponse, CreateCentreApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/centres`,
+          method: 'POST',
+          body: queryArg.centreInput,
+        }),
+        invalidatesTags: ['centres'],
+      }),
+      updateCentre: build.mutation<UpdateCentreApiResponse, UpdateCentreApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/centres/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.centreUpdateInput,
+        }),
+        invalidatesTags: ['centres'],
+      }),
+      listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/users`,
+          params: {
+            search: queryArg.search,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['users'],
+      }),
+      inviteUser: build.mutation<InviteUserApiResponse, InviteUserApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/users`,
+          method: 'POST',
+          body: queryArg.userInput,
+        }),
+        invalidatesTags: ['users'],
+      }),
+      getUser: build.query<GetUserApiResponse, GetUserApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/users/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['users'],
+      }),
+      updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/users/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.userUpdateInput,
+        }),
+        invalidatesTags: ['users'],
+      }),
+      resetUserPassword: build.mutation<ResetUserPasswordApiResponse, ResetUserPasswordApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/users/${encodeURIComponent(String(queryArg.id))}/password-reset`,
+          method: 'POST',
+          body: queryArg.clientWrite,
+        }),
+        invalidatesTags: ['users'],
+      }),
+      listDeletionRequests: build.query<
+        ListDeletionRequestsApiResponse,
+        ListDeletionRequestsApiArg
+      >({
+        query: () => ({ url: `/admin/deletion-requests` }),
+        providesTags: ['users'],
+      }),
+      completeDeletionRequest: build.mutation<
+        CompleteDeletionRequestApiResponse,
+        CompleteDeletionRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/deletion-requests/${encodeURIComponent(String(queryArg.id))}/complete`,
+          method: 'POST',
+          body: queryArg.clientWrite,
+        }),
+        invalidatesTags: ['users'],
       }),
     }),
-    refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/refresh`,
-        method: 'POST',
-        body: queryArg.refreshTokenInput,
-      }),
-    }),
-    logout: build.mutation<LogoutApiResponse, LogoutApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/logout`,
-        method: 'POST',
-        body: queryArg.refreshTokenInput,
-      }),
-    }),
-    requestPasswordReset: build.mutation<
-      RequestPasswordResetApiResponse,
-      RequestPasswordResetApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/auth/password-reset`,
-        method: 'POST',
-        body: queryArg.passwordResetInput,
-      }),
-    }),
-    confirmPasswordReset: build.mutation<
-      ConfirmPasswordResetApiResponse,
-      ConfirmPasswordResetApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/auth/password-reset/confirm`,
-        method: 'POST',
-        body: queryArg.passwordResetConfirmationInput,
-      }),
-    }),
-    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
-      query: () => ({ url: `/me` }),
-    }),
-    changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
-      query: (queryArg) => ({
-        url: `/me/password`,
-        method: 'PUT',
-        body: queryArg.passwordChangeInput,
-      }),
-    }),
-    setPushTokens: build.mutation<SetPushTokensApiResponse, SetPushTokensApiArg>({
-      query: (queryArg) => ({
-        url: `/me/push-tokens`,
-        method: 'PUT',
-        body: queryArg.pushTokensInput,
-      }),
-    }),
-    listMyDeletionRequests: build.query<
-      ListMyDeletionRequestsApiResponse,
-      ListMyDeletionRequestsApiArg
-    >({
-      query: () => ({ url: `/me/deletion-requests` }),
-    }),
-    createDeletionRequest: build.mutation<
-      CreateDeletionRequestApiResponse,
-      CreateDeletionRequestApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/me/deletion-requests`,
-        method: 'POST',
-        body: queryArg.clientWrite,
-      }),
-    }),
-    getChecklist: build.query<GetChecklistApiResponse, GetChecklistApiArg>({
-      query: () => ({ url: `/tasks/today` }),
-    }),
-    getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
-      query: (queryArg) => ({
-        url: `/tasks/${encodeURIComponent(String(queryArg.id))}`,
-      }),
-    }),
-    completeTask: build.mutation<CompleteTaskApiResponse, CompleteTaskApiArg>({
-      query: (queryArg) => ({
-        url: `/tasks/${encodeURIComponent(String(queryArg.id))}/complete`,
-        method: 'POST',
-        body: queryArg.taskCompletionInput,
-      }),
-    }),
-    undoTask: build.mutation<UndoTaskApiResponse, UndoTaskApiArg>({
-      query: (queryArg) => ({
-        url: `/tasks/${encodeURIComponent(String(queryArg.id))}/undo`,
-        method: 'POST',
-        body: queryArg.taskUndoInput,
-      }),
-    }),
-    attachTaskPhoto: build.mutation<AttachTaskPhotoApiResponse, AttachTaskPhotoApiArg>({
-      query: (queryArg) => ({
-        url: `/tasks/${encodeURIComponent(String(queryArg.id))}/photo`,
-        method: 'PUT',
-        body: queryArg.taskPhotoInput,
-      }),
-    }),
-    uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
-      query: (queryArg) => ({
-        url: `/media`,
-        method: 'POST',
-        body: queryArg.photoUploadInput,
-      }),
-    }),
-    getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
-      query: (queryArg) => ({
-        url: `/media/${encodeURIComponent(String(queryArg.photoKey))}`,
-        params: {
-          size: queryArg.size,
-        },
-      }),
-    }),
-    listIssues: build.query<ListIssuesApiResponse, ListIssuesApiArg>({
-      query: (queryArg) => ({
-        url: `/issues`,
-        params: {
-          status: queryArg.status,
-          centreId: queryArg.centreId,
-          scope: queryArg.scope,
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    createIssue: build.mutation<CreateIssueApiResponse, CreateIssueApiArg>({
-      query: (queryArg) => ({
-        url: `/issues`,
-        method: 'POST',
-        body: queryArg.issueInput,
-      }),
-    }),
-    getIssue: build.query<GetIssueApiResponse, GetIssueApiArg>({
-      query: (queryArg) => ({
-        url: `/issues/${encodeURIComponent(String(queryArg.id))}`,
-      }),
-    }),
-    transitionIssue: build.mutation<TransitionIssueApiResponse, TransitionIssueApiArg>({
-      query: (queryArg) => ({
-        url: `/issues/${encodeURIComponent(String(queryArg.id))}/transitions`,
-        method: 'POST',
-        body: queryArg.issueTransitionInput,
-      }),
-    }),
-    assignIssue: build.mutation<AssignIssueApiResponse, AssignIssueApiArg>({
-      query: (queryArg) => ({
-        url: `/issues/${encodeURIComponent(String(queryArg.id))}/assignee`,
-        method: 'PUT',
-        body: queryArg.issueAssigneeInput,
-      }),
-    }),
-    addIssueUpdate: build.mutation<AddIssueUpdateApiResponse, AddIssueUpdateApiArg>({
-      query: (queryArg) => ({
-        url: `/issues/${encodeURIComponent(String(queryArg.id))}/updates`,
-        method: 'POST',
-        body: queryArg.issueUpdateInput,
-      }),
-    }),
-    listVisitors: build.query<ListVisitorsApiResponse, ListVisitorsApiArg>({
-      query: (queryArg) => ({
-        url: `/visitors`,
-        params: {
-          centreId: queryArg.centreId,
-          date: queryArg.date,
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    createVisitor: build.mutation<CreateVisitorApiResponse, CreateVisitorApiArg>({
-      query: (queryArg) => ({
-        url: `/visitors`,
-        method: 'POST',
-        body: queryArg.visitorInput,
-      }),
-    }),
-    checkOutVisitor: build.mutation<CheckOutVisitorApiResponse, CheckOutVisitorApiArg>({
-      query: (queryArg) => ({
-        url: `/visitors/${encodeURIComponent(String(queryArg.id))}/check-out`,
-        method: 'POST',
-        body: queryArg.visitorCheckOutInput,
-      }),
-    }),
-    listServiceRequests: build.query<ListServiceRequestsApiResponse, ListServiceRequestsApiArg>({
-      query: (queryArg) => ({
-        url: `/service-requests`,
-        params: {
-          status: queryArg.status,
-          centreId: queryArg.centreId,
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    createServiceRequest: build.mutation<
-      CreateServiceRequestApiResponse,
-      CreateServiceRequestApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/service-requests`,
-        method: 'POST',
-        body: queryArg.serviceRequestInput,
-      }),
-    }),
-    getServiceRequest: build.query<GetServiceRequestApiResponse, GetServiceRequestApiArg>({
-      query: (queryArg) => ({
-        url: `/service-requests/${encodeURIComponent(String(queryArg.id))}`,
-      }),
-    }),
-    setServiceRequestStatus: build.mutation<
-      SetServiceRequestStatusApiResponse,
-      SetServiceRequestStatusApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/service-requests/${encodeURIComponent(String(queryArg.id))}/status`,
-        method: 'PUT',
-        body: queryArg.serviceRequestStatusInput,
-      }),
-    }),
-    listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
-      query: (queryArg) => ({
-        url: `/alerts`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    markAlertsRead: build.mutation<MarkAlertsReadApiResponse, MarkAlertsReadApiArg>({
-      query: (queryArg) => ({
-        url: `/alerts/read`,
-        method: 'POST',
-        body: queryArg.alertsReadInput,
-      }),
-    }),
-    streamEvents: build.query<StreamEventsApiResponse, StreamEventsApiArg>({
-      query: () => ({ url: `/events` }),
-    }),
-    getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
-      query: (queryArg) => ({
-        url: `/dashboard`,
-        params: {
-          centreId: queryArg.centreId,
-          date: queryArg.date,
-        },
-      }),
-    }),
-    listEmployees: build.query<ListEmployeesApiResponse, ListEmployeesApiArg>({
-      query: (queryArg) => ({
-        url: `/employees`,
-        params: {
-          centreId: queryArg.centreId,
-          date: queryArg.date,
-          sort: queryArg.sort,
-          order: queryArg.order,
-          search: queryArg.search,
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    getEmployeeTasks: build.query<GetEmployeeTasksApiResponse, GetEmployeeTasksApiArg>({
-      query: (queryArg) => ({
-        url: `/employees/${encodeURIComponent(String(queryArg.id))}/tasks`,
-        params: {
-          date: queryArg.date,
-        },
-      }),
-    }),
-    getReportSummary: build.query<GetReportSummaryApiResponse, GetReportSummaryApiArg>({
-      query: (queryArg) => ({
-        url: `/reports/summary`,
-        params: {
-          startDate: queryArg.startDate,
-          endDate: queryArg.endDate,
-          centreId: queryArg.centreId,
-        },
-      }),
-    }),
-    exportRecords: build.query<ExportRecordsApiResponse, ExportRecordsApiArg>({
-      query: (queryArg) => ({
-        url: `/reports/export`,
-        params: {
-          recordType: queryArg.recordType,
-          startDate: queryArg.startDate,
-          endDate: queryArg.endDate,
-          centreId: queryArg.centreId,
-        },
-      }),
-    }),
-    listTaskSets: build.query<ListTaskSetsApiResponse, ListTaskSetsApiArg>({
-      query: () => ({ url: `/task-sets` }),
-    }),
-    createTaskSet: build.mutation<CreateTaskSetApiResponse, CreateTaskSetApiArg>({
-      query: (queryArg) => ({
-        url: `/task-sets`,
-        method: 'POST',
-        body: queryArg.taskSetInput,
-      }),
-    }),
-    getTaskSet: build.query<GetTaskSetApiResponse, GetTaskSetApiArg>({
-      query: (queryArg) => ({
-        url: `/task-sets/${encodeURIComponent(String(queryArg.id))}`,
-      }),
-    }),
-    updateTaskSet: build.mutation<UpdateTaskSetApiResponse, UpdateTaskSetApiArg>({
-      query: (queryArg) => ({
-        url: `/task-sets/${encodeURIComponent(String(queryArg.id))}`,
-        method: 'PUT',
-        body: queryArg.taskSetUpdateInput,
-      }),
-    }),
-    deleteTaskSet: build.mutation<DeleteTaskSetApiResponse, DeleteTaskSetApiArg>({
-      query: (queryArg) => ({
-        url: `/task-sets/${encodeURIComponent(String(queryArg.id))}`,
-        method: 'DELETE',
-      }),
-    }),
-    listAssignments: build.query<ListAssignmentsApiResponse, ListAssignmentsApiArg>({
-      query: (queryArg) => ({
-        url: `/task-sets/${encodeURIComponent(String(queryArg.id))}/assignments`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    createAssignments: build.mutation<CreateAssignmentsApiResponse, CreateAssignmentsApiArg>({
-      query: (queryArg) => ({
-        url: `/task-sets/${encodeURIComponent(String(queryArg.id))}/assignments`,
-        method: 'POST',
-        body: queryArg.assignmentInput,
-      }),
-    }),
-    endAssignment: build.mutation<EndAssignmentApiResponse, EndAssignmentApiArg>({
-      query: (queryArg) => ({
-        url: `/assignments/${encodeURIComponent(String(queryArg.id))}`,
-        method: 'DELETE',
-      }),
-    }),
-    listAbsences: build.query<ListAbsencesApiResponse, ListAbsencesApiArg>({
-      query: (queryArg) => ({
-        url: `/absences`,
-        params: {
-          userId: queryArg.userId,
-          centreId: queryArg.centreId,
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    createAbsence: build.mutation<CreateAbsenceApiResponse, CreateAbsenceApiArg>({
-      query: (queryArg) => ({
-        url: `/absences`,
-        method: 'POST',
-        body: queryArg.absenceInput,
-      }),
-    }),
-    cancelAbsence: build.mutation<CancelAbsenceApiResponse, CancelAbsenceApiArg>({
-      query: (queryArg) => ({
-        url: `/absences/${encodeURIComponent(String(queryArg.id))}`,
-        method: 'DELETE',
-      }),
-    }),
-    listCentres: build.query<ListCentresApiResponse, ListCentresApiArg>({
-      query: () => ({ url: `/centres` }),
-    }),
-    listCentreMembers: build.query<ListCentreMembersApiResponse, ListCentreMembersApiArg>({
-      query: (queryArg) => ({
-        url: `/centres/${encodeURIComponent(String(queryArg.id))}/members`,
-      }),
-    }),
-    listTimezones: build.query<ListTimezonesApiResponse, ListTimezonesApiArg>({
-      query: () => ({ url: `/timezones` }),
-    }),
-    createCentre: build.mutation<CreateCentreApiResponse, CreateCentreApiArg>({
-      query: (queryArg) => ({
-        url: `/admin/centres`,
-        method: 'POST',
-        body: queryArg.centreInput,
-      }),
-    }),
-    updateCentre: build.mutation<UpdateCentreApiResponse, UpdateCentreApiArg>({
-      query: (queryArg) => ({
-        url: `/admin/centres/${encodeURIComponent(String(queryArg.id))}`,
-        method: 'PATCH',
-        body: queryArg.centreUpdateInput,
-      }),
-    }),
-    listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
-      query: (queryArg) => ({
-        url: `/admin/users`,
-        params: {
-          search: queryArg.search,
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    inviteUser: build.mutation<InviteUserApiResponse, InviteUserApiArg>({
-      query: (queryArg) => ({
-        url: `/admin/users`,
-        method: 'POST',
-        body: queryArg.userInput,
-      }),
-    }),
-    getUser: build.query<GetUserApiResponse, GetUserApiArg>({
-      query: (queryArg) => ({
-        url: `/admin/users/${encodeURIComponent(String(queryArg.id))}`,
-      }),
-    }),
-    updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
-      query: (queryArg) => ({
-        url: `/admin/users/${encodeURIComponent(String(queryArg.id))}`,
-        method: 'PATCH',
-        body: queryArg.userUpdateInput,
-      }),
-    }),
-    resetUserPassword: build.mutation<ResetUserPasswordApiResponse, ResetUserPasswordApiArg>({
-      query: (queryArg) => ({
-        url: `/admin/users/${encodeURIComponent(String(queryArg.id))}/password-reset`,
-        method: 'POST',
-        body: queryArg.clientWrite,
-      }),
-    }),
-    listDeletionRequests: build.query<ListDeletionRequestsApiResponse, ListDeletionRequestsApiArg>({
-      query: () => ({ url: `/admin/deletion-requests` }),
-    }),
-    completeDeletionRequest: build.mutation<
-      CompleteDeletionRequestApiResponse,
-      CompleteDeletionRequestApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/admin/deletion-requests/${encodeURIComponent(String(queryArg.id))}/complete`,
-        method: 'POST',
-        body: queryArg.clientWrite,
-      }),
-    }),
-  }),
-  overrideExisting: false,
-});
+    overrideExisting: false,
+  });
 export { injectedRtkApi as generatedApi };
 export type GetHealthApiResponse = /** status 200 OK */ Health;
 export type GetHealthApiArg = void;
@@ -1466,3 +1554,68 @@ export type UserUpdateInput = {
   centreIds?: string[];
   active?: boolean;
 };
+export const {
+  useGetHealthQuery,
+  useGetReadinessQuery,
+  useLoginMutation,
+  useRefreshSessionMutation,
+  useLogoutMutation,
+  useRequestPasswordResetMutation,
+  useConfirmPasswordResetMutation,
+  useGetMeQuery,
+  useChangePasswordMutation,
+  useSetPushTokensMutation,
+  useListMyDeletionRequestsQuery,
+  useCreateDeletionRequestMutation,
+  useGetChecklistQuery,
+  useGetTaskQuery,
+  useCompleteTaskMutation,
+  useUndoTaskMutation,
+  useAttachTaskPhotoMutation,
+  useUploadPhotoMutation,
+  useGetPhotoQuery,
+  useListIssuesQuery,
+  useCreateIssueMutation,
+  useGetIssueQuery,
+  useTransitionIssueMutation,
+  useAssignIssueMutation,
+  useAddIssueUpdateMutation,
+  useListVisitorsQuery,
+  useCreateVisitorMutation,
+  useCheckOutVisitorMutation,
+  useListServiceRequestsQuery,
+  useCreateServiceRequestMutation,
+  useGetServiceRequestQuery,
+  useSetServiceRequestStatusMutation,
+  useListAlertsQuery,
+  useMarkAlertsReadMutation,
+  useStreamEventsQuery,
+  useGetDashboardQuery,
+  useListEmployeesQuery,
+  useGetEmployeeTasksQuery,
+  useGetReportSummaryQuery,
+  useExportRecordsQuery,
+  useListTaskSetsQuery,
+  useCreateTaskSetMutation,
+  useGetTaskSetQuery,
+  useUpdateTaskSetMutation,
+  useDeleteTaskSetMutation,
+  useListAssignmentsQuery,
+  useCreateAssignmentsMutation,
+  useEndAssignmentMutation,
+  useListAbsencesQuery,
+  useCreateAbsenceMutation,
+  useCancelAbsenceMutation,
+  useListCentresQuery,
+  useListCentreMembersQuery,
+  useListTimezonesQuery,
+  useCreateCentreMutation,
+  useUpdateCentreMutation,
+  useListUsersQuery,
+  useInviteUserMutation,
+  useGetUserQuery,
+  useUpdateUserMutation,
+  useResetUserPasswordMutation,
+  useListDeletionRequestsQuery,
+  useCompleteDeletionRequestMutation,
+} = injectedRtkApi;

@@ -1,0 +1,14 @@
+import type { Services } from '@/services';
+import { nativeServices } from '@/services/nativeServices';
+
+import { createBrowserPhotoStore } from './browserPhotoStore';
+import { browserTokenStore } from './browserTokenStore';
+
+/** Replaces the services that have no browser implementation. */
+export function createBrowserServices(): Services {
+  return {
+    ...nativeServices,
+    tokenStore: browserTokenStore,
+    photoStore: createBrowserPhotoStore(),
+  };
+}

@@ -1,0 +1,11 @@
+export { api } from './api';
+export type { ApiClient, SignOutReason } from './apiClient';
+export { ApiClientContext, useApiClient } from './ApiClientContext';
+export { createClientId } from './clientId';
+export { applyFormError, getErrorMessage, getWriteErrorMessage } from './errorMessages';
+export * from './generated';
+export { cursorPagination, getPageItems, getPageParams } from './pagination';
+export { getErrorCode, isRequestError } from './requestError';
+export type { RequestError, RequestErrorCode, RequestResult } from './requestError';
+export { requestTimeoutMs } from './transport';
+export type { ApiRequest, ClockSample } from './transport';

@@ -1,0 +1,14 @@
+const padNumber = (value: number) => String(value).padStart(2, '0');
+
+/** Formats an instant as RFC 3339 at a centre's UTC offset, as the server does. */
+export function toCentreTimestamp(timeMs: number, utcOffsetMinutes: number): string {
+  const localTime = new Date(timeMs + utcOffsetMinutes * 60_000).toISOString().slice(0, -1);
+  const sign = utcOffsetMinutes < 0 ? '-' : '+';
+  const minutes = Math.abs(utcOffsetMinutes);
+  return `${localTime}${sign}${padNumber(Math.floor(minutes / 60))}:${padNumber(minutes % 60)}`;
+}
+
+/** Returns the centre's date, as YYYY-MM-DD, at an instant. */
+export function toCentreDate(timeMs: number, utcOffsetMinutes: number): string {
+  return toCentreTimestamp(timeMs, utcOffsetMinutes).slice(0, 10);
+}

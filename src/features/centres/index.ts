@@ -1,0 +1,3 @@
+export { selectCentre, selectCentres } from './centresSlice';
+export { toCentreDate, toCentreTimestamp } from './centreTime';
+export { useCentreFilter, useCentres } from './useCentres';

@@ -1,0 +1,16 @@
+export * from './enqueue';
+export * from './outboxHooks';
+export { needsNewPhoto } from './outboxItem';
+export type { IssueFields, OutboxItem, ServiceRequestFields, VisitorFields } from './outboxItem';
+export {
+  selectFailedItems,
+  selectOutboxItems,
+  selectRecordItems,
+  selectSyncState,
+  selectUnsentCount,
+  selectWaitingItems,
+  type SyncState,
+} from './outboxSelectors';
+export { backoffSkipped, itemDiscarded, itemPhotoReplaced, itemRetried } from './outboxSlice';
+export { selectRecord, selectRecordList, selectRecords } from './recordSelectors';
+export { uploadPhoto } from './uploadPhoto';

@@ -1,0 +1,7 @@
+export {
+  languageChosen,
+  recentEmailRemoved,
+  selectChosenLanguage,
+  selectOrganisationCode,
+  selectRecentEmails,
+} from './preferencesSlice';

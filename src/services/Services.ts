@@ -1,0 +1,19 @@
+import type { DeviceEvents } from './DeviceEvents';
+import type { PhotoStore } from './PhotoStore';
+import type { TokenStore } from './TokenStore';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** The device capabilities that an entry point hands to the app. */
+export interface Services {
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  clearImageCache(): Promise<void>;
+  deviceEvents: DeviceEvents;
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  photoStore: PhotoStore;
+}

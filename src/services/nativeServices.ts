@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
+
+import { nativeDeviceEvents } from './nativeDeviceEvents';
+import { nativePhotoStore } from './nativePhotoStore';
+import { nativeTokenStore } from './nativeTokenStore';
+import type { Services } from './Services';
+
+export const nativeServices: Services = {
+  fetch: (url, init) => fetch(url, init),
+  async clearImageCache() {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+  deviceEvents: nativeDeviceEvents,
+  storage: AsyncStorage,
+  tokenStore: nativeTokenStore,
+  photoStore: nativePhotoStore,
+};
