@@ -8,6 +8,7 @@ const transformedPackages = [
   '@shopify',
   '@reduxjs',
   'immer',
+  'remixicon',
   'react-redux',
   'react-error-boundary',
   'eventsource-parser',
