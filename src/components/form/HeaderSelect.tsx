@@ -1,12 +1,11 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/components/ui/glyphs';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, spacing } from '@/theme';
-
-const narrowWindowWidth = 380;
+import { useIsWindowNarrow } from '@/theme/useIsWindowNarrow';
 
 interface HeaderSelectProps {
   /** What is being chosen, for screen readers. */
@@ -20,8 +19,8 @@ interface HeaderSelectProps {
 
 /** A button in the header band, which opens a sheet. */
 export function HeaderSelect({ label, text, icon, onPress, fill }: HeaderSelectProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForIcon = !fill || width / fontScale >= narrowWindowWidth;
+  const isWindowNarrow = useIsWindowNarrow();
+  const hasRoomForIcon = !fill || !isWindowNarrow;
   return (
     <Pressable
       label={`${label}, ${text}`}
@@ -29,7 +28,7 @@ export function HeaderSelect({ label, text, icon, onPress, fill }: HeaderSelectP
       style={[styles.select, fill && styles.fill]}
     >
       {hasRoomForIcon && <Icon name={icon} size={20} color="primary" />}
-      <Text variant="bodyMedium" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.fill}>
+      <Text variant="bodyMedium" numberOfLines={1} style={styles.fill}>
         {text}
       </Text>
       <Icon name="arrow-down-s-line" size={20} color="primary" />

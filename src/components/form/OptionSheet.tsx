@@ -28,6 +28,9 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
   const { visible, onClose, title, subtitle, options, emptyText } = props;
   const { t } = useTranslation();
   const isLong = options.length > maxOptionCountWithoutSearch;
+  const selectedValues = props.multiple
+    ? props.value
+    : options.map(({ value }) => value).filter((value) => value === props.value);
 
   function selectValue(value: Value) {
     if (!props.multiple) {
@@ -45,7 +48,7 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
       key={option.value}
       option={option}
       multiple={props.multiple}
-      selected={props.multiple ? props.value.includes(option.value) : props.value === option.value}
+      selected={selectedValues.includes(option.value)}
       onPress={() => selectValue(option.value)}
     />
   );
@@ -53,7 +56,11 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
   return (
     <SheetModal visible={visible} onClose={onClose} title={title} subtitle={subtitle} tall={isLong}>
       {isLong ? (
-        <SearchableOptions options={options} renderOption={renderOption} />
+        <SearchableOptions
+          options={options}
+          selectedValues={selectedValues}
+          renderOption={renderOption}
+        />
       ) : (
         <View>{options.map(renderOption)}</View>
       )}

@@ -11,20 +11,27 @@ import { SearchField } from './SearchField';
 
 interface SearchableOptionsProps<Value extends string> {
   options: readonly Option<Value>[];
+  /** Listed first, as of the time that the sheet opened. */
+  selectedValues: readonly Value[];
   renderOption: (option: Option<Value>) => ReactElement;
 }
 
 /** The search field and virtualized list of a long OptionSheet. */
 export function SearchableOptions<Value extends string>({
   options,
+  selectedValues,
   renderOption,
 }: SearchableOptionsProps<Value>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const [initialSelection] = useState(() => new Set(selectedValues));
+  const getRank = ({ value }: Option<Value>) => (initialSelection.has(value) ? 0 : 1);
   const normalizedQuery = query.trim().toLowerCase();
-  const matches = options.filter(({ label, subtitle = '' }) =>
-    `${label} ${subtitle}`.toLowerCase().includes(normalizedQuery),
-  );
+  const matches = options
+    .filter(({ label, subtitle = '' }) =>
+      `${label} ${subtitle}`.toLowerCase().includes(normalizedQuery),
+    )
+    .sort((first, second) => getRank(first) - getRank(second));
 
   return (
     <>

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   type SharedValue,
   useAnimatedReaction,
@@ -14,9 +14,9 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme';
+import { useIsWindowNarrow } from '@/theme/useIsWindowNarrow';
 
 const collapsedHeight = 24;
-const narrowWindowWidth = 360;
 /** Fraction of the collapse at which the ring has faded out and the bar starts to fade in. */
 const crossfadePoint = 0.7;
 
@@ -45,7 +45,7 @@ export function HeaderRing({
   collapseDistance,
   onCollapseDistanceChange,
 }: HeaderRingProps) {
-  const isWindowNarrow = useWindowDimensions().width < narrowWindowWidth;
+  const isWindowNarrow = useIsWindowNarrow();
   const [isBarVisible, setIsBarVisible] = useState(false);
   const crossfadeOffset = Math.max(collapseDistance * crossfadePoint, 1);
 
@@ -78,7 +78,7 @@ export function HeaderRing({
       <Animated.View style={ringStyle}>
         <Row gap="lg">
           <ProgressRing percent={percent} label={label} size={isWindowNarrow ? 80 : 96} />
-          <Stack gap="none" fill>
+          <Stack gap="xs" fill>
             {content ??
               (percent === null && (
                 <Stack>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MaxFontScaleContext } from '@/components/ui/maxFontScaleContext';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -52,63 +53,56 @@ export function ScreenHeader({
   const isTitleOnly = !subtitle && !headerContent && !ring;
 
   return (
-    <View style={styles.header}>
-      <View
-        style={[
-          styles.band,
-          { paddingTop: insets.top + spacing.sm },
-          isTitleOnly && styles.slimBand,
-        ]}
-      >
-        <Animated.View style={[StyleSheet.absoluteFill, collapseStyle]}>
-          <LinearGradient
-            colors={[colors.headerGradientStart, colors.headerGradientEnd]}
-            start={{ x: 0.3, y: 0 }}
-            end={{ x: 0.7, y: 1 }}
-            style={styles.gradient}
-          />
-        </Animated.View>
-        {title !== undefined && (
-          <Row style={styles.titleRow}>
-            {leading && <BackButton kind={leading} />}
-            <Stack gap="none" fill>
-              <Text
-                role="heading"
-                variant="title"
-                numberOfLines={2}
-                maxFontSizeMultiplier={maxHeaderFontScale}
-              >
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text
-                  color="headerMuted"
-                  numberOfLines={2}
-                  maxFontSizeMultiplier={maxHeaderFontScale}
-                >
-                  {subtitle}
+    <MaxFontScaleContext value={maxHeaderFontScale}>
+      <View style={styles.header}>
+        <View
+          style={[
+            styles.band,
+            { paddingTop: insets.top + spacing.sm },
+            isTitleOnly && styles.slimBand,
+          ]}
+        >
+          <Animated.View style={[StyleSheet.absoluteFill, collapseStyle]}>
+            <LinearGradient
+              colors={[colors.headerGradientStart, colors.headerGradientEnd]}
+              start={{ x: 0.3, y: 0 }}
+              end={{ x: 0.7, y: 1 }}
+              style={styles.gradient}
+            />
+          </Animated.View>
+          {title !== undefined && (
+            <Row style={styles.titleRow}>
+              {leading && <BackButton kind={leading} />}
+              <Stack gap="none" fill>
+                <Text role="heading" variant="title" numberOfLines={2}>
+                  {title}
                 </Text>
-              ) : null}
-            </Stack>
-            {action}
-          </Row>
-        )}
-        {headerContent}
-        {ring && (
-          <HeaderRing
-            {...ring}
-            collapseOffset={collapseOffset}
-            collapseDistance={collapseDistance}
-            onCollapseDistanceChange={onCollapseDistanceChange}
-          />
-        )}
+                {subtitle ? (
+                  <Text color="headerMuted" numberOfLines={2}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </Stack>
+              {action}
+            </Row>
+          )}
+          {headerContent}
+          {ring && (
+            <HeaderRing
+              {...ring}
+              collapseOffset={collapseOffset}
+              collapseDistance={collapseDistance}
+              onCollapseDistanceChange={onCollapseDistanceChange}
+            />
+          )}
+        </View>
+        <Animated.View style={[styles.banner, collapseStyle]}>
+          {/* The gap before the banner exists only when the banner renders an element. */}
+          <View />
+          {banner}
+        </Animated.View>
       </View>
-      <Animated.View style={[styles.banner, collapseStyle]}>
-        {/* The gap before the banner exists only when the banner renders an element. */}
-        <View />
-        {banner}
-      </Animated.View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -3,7 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, use, useCallback, useEffect, useRef } from 'react';
+import { type ReactNode, use, useCallback, useEffect, useId, useRef } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { colors, radii, spacing } from '@/theme';
 
 import { SheetBackdrop } from './SheetBackdrop';
-import { IsInSheetContext, RegisterSheetContext } from './sheetContexts';
+import { IsInSheetContext, SheetStackContext } from './sheetContexts';
 import { useSheetPresentation } from './useSheetPresentation';
 
 const tallSnapPoints = ['90%'];
@@ -47,7 +47,8 @@ export function SheetModal({
   children,
 }: SheetModalProps) {
   const insets = useSafeAreaInsets();
-  const registerSheet = use(RegisterSheetContext);
+  const sheetId = useId();
+  const { topSheetId = sheetId, registerSheet } = use(SheetStackContext);
   const presentationProps = useSheetPresentation(visible, onClose, onHidden);
 
   // A stable callback keeps the backdrop mounted, and the back handlers in stacking order.
@@ -57,7 +58,10 @@ export function SheetModal({
   });
   const requestClose = useCallback(() => onCloseRef.current(), []);
 
-  useEffect(() => (visible ? registerSheet?.() : undefined), [visible, registerSheet]);
+  useEffect(
+    () => (visible ? registerSheet?.(sheetId) : undefined),
+    [visible, registerSheet, sheetId],
+  );
 
   useEffect(() => {
     if (!visible) return undefined;
@@ -76,7 +80,7 @@ export function SheetModal({
   const content = (
     <View
       role="dialog"
-      aria-label={title}
+      aria-hidden={topSheetId !== sheetId}
       onAccessibilityEscape={requestClose}
       style={[styles.content, tall && styles.tall, { paddingBottom: insets.bottom + spacing.lg }]}
     >

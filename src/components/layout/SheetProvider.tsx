@@ -1,29 +1,33 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, useCallback, useState } from 'react';
+import { type PropsWithChildren, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RegisterSheetContext } from './sheetContexts';
+import { SheetStackContext } from './sheetContexts';
 
 /**
  * Hosts sheet content, which therefore sees only the contexts above this provider. Hides
  * `children` from screen readers while a sheet is visible.
  */
 export function SheetProvider({ children }: PropsWithChildren) {
-  const [visibleSheetCount, setVisibleSheetCount] = useState(0);
+  const [sheetIds, setSheetIds] = useState<string[]>([]);
 
-  const registerSheet = useCallback(() => {
-    setVisibleSheetCount((count) => count + 1);
-    return () => setVisibleSheetCount((count) => count - 1);
+  const registerSheet = useCallback((sheetId: string) => {
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, []);
+  const stack = useMemo(
+    () => ({ topSheetId: sheetIds.at(-1), registerSheet }),
+    [sheetIds, registerSheet],
+  );
 
   return (
-    <RegisterSheetContext value={registerSheet}>
+    <SheetStackContext value={stack}>
       <BottomSheetModalProvider>
-        <View collapsable={false} aria-hidden={visibleSheetCount > 0} style={styles.content}>
+        <View collapsable={false} aria-hidden={sheetIds.length > 0} style={styles.content}>
           {children}
         </View>
       </BottomSheetModalProvider>
-    </RegisterSheetContext>
+    </SheetStackContext>
   );
 }
 

@@ -1,17 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { selectionAsync } from 'expo-haptics';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { colors, fontFamilies, radii, spacing, tones } from '@/theme';
-
-const narrowWindowWidth = 380;
+import { useIsWindowNarrow } from '@/theme/useIsWindowNarrow';
 
 /** Reads the screen options `title`, `tabBarIcon` (see createTabIcon) and `tabBarBadge`. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
-  const isWindowNarrow = useWindowDimensions().width < narrowWindowWidth;
+  const isWindowNarrow = useIsWindowNarrow();
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

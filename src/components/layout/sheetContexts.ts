@@ -3,5 +3,10 @@ import { createContext } from 'react';
 /** True for the content of a sheet. */
 export const IsInSheetContext = createContext(false);
 
-/** Registers a visible sheet with SheetProvider, and returns the function that unregisters it. */
-export const RegisterSheetContext = createContext<(() => () => void) | null>(null);
+interface SheetStack {
+  topSheetId?: string;
+  /** Pushes a visible sheet, and returns the function that removes it. */
+  registerSheet?: (sheetId: string) => () => void;
+}
+
+export const SheetStackContext = createContext<SheetStack>({});

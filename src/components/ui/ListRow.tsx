@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ForegroundColor, sizes, spacing, type TextVariant } from '@/theme';
+import { useIsWindowNarrow } from '@/theme/useIsWindowNarrow';
 
 import { Icon } from './Icon';
 import { Pressable, type PressableProps } from './Pressable';
@@ -41,6 +42,9 @@ export function ListRow({
   label,
   ...props
 }: ListRowProps) {
+  const isWindowNarrow = useIsWindowNarrow();
+  const padding = { paddingHorizontal: isWindowNarrow ? spacing.md : spacing.lg };
+  const contentStyle = [styles.content, { gap: isWindowNarrow ? spacing.sm : spacing.md }];
   const content = (
     <>
       {leading}
@@ -61,18 +65,18 @@ export function ListRow({
   );
 
   return (
-    <View style={[styles.row, !flush && styles.padded]}>
+    <View style={[styles.row, !flush && padding, isWindowNarrow && styles.narrowRow]}>
       {leadingAction ? <View style={styles.leadingAction}>{leadingAction}</View> : null}
       {props.onPress ? (
         <Pressable
           label={label ?? [title, subtitle].filter(Boolean).join(', ')}
-          style={styles.content}
+          style={contentStyle}
           {...props}
         >
           {content}
         </Pressable>
       ) : (
-        <View testID={props.testID} style={styles.content}>
+        <View testID={props.testID} style={contentStyle}>
           {content}
         </View>
       )}
@@ -83,14 +87,13 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  padded: { paddingHorizontal: spacing.lg },
+  narrowRow: { gap: spacing.xs },
   // Centres a 48 dp target on the column of 44 dp icon tiles.
   leadingAction: { marginLeft: -2, marginRight: 2 },
   content: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
     minHeight: sizes.row,
     paddingVertical: 10,
   },

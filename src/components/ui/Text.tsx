@@ -1,6 +1,9 @@
+import { use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ForegroundColor, getForegroundColor, type TextVariant, typography } from '@/theme';
+
+import { MaxFontScaleContext } from './maxFontScaleContext';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -9,9 +12,10 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'default', align, style, ...props }: TextProps) {
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: getForegroundColor(color), textAlign: align, flexShrink: 1 },
