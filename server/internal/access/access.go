@@ -1,0 +1,103 @@
+// Package access decides what a caller may see and do, by organisation, centre and role.
+package access
+
+import (
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"walkround/server/api"
+	"walkround/server/internal/apperror"
+	"walkround/server/internal/database"
+	"walkround/server/internal/model"
+)
+
+// Actor is an authenticated caller, as loaded for the current request.
+type Actor struct {
+	UserID         uuid.UUID
+	OrganisationID uuid.UUID
+	SessionID      uuid.UUID
+	Role           api.Role
+	// CentreIDs are the centres that the user is a member of. An admin's scope is the whole organisation.
+	CentreIDs          database.UUIDArray `gorm:"type:uuid[]"`
+	MustChangePassword bool
+	TokenExpiresAt     time.Time
+}
+
+// IsAdmin reports whether the actor is an admin.
+func (a Actor) IsAdmin() bool { return a.Role == api.RoleAdmin }
+
+// CanManage reports whether the actor is a manager or an admin.
+func (a Actor) CanManage() bool { return a.Role == api.RoleManager || a.IsAdmin() }
+
+// RequireManager returns forbidden unless the actor is a manager or an admin.
+func (a Actor) RequireManager() error {
+	if !a.CanManage() {
+		return apperror.New(api.ErrorCodeForbidden, "role %s cannot do this; manager or admin is required", a.Role)
+	}
+	return nil
+}
+
+// RequireAdmin returns forbidden unless the actor is an admin.
+func (a Actor) RequireAdmin() error {
+	if !a.IsAdmin() {
+		return apperror.New(api.ErrorCodeForbidden, "role %s cannot do this; admin is required", a.Role)
+	}
+	return nil
+}
+
+// CanSeeCentre reports whether centreID, a centre of organisationID, is in the actor's scope.
+func (a Actor) CanSeeCentre(organisationID, centreID uuid.UUID) bool {
+	return organisationID == a.OrganisationID && (a.IsAdmin() || slices.Contains(a.CentreIDs, centreID))
+}
+
+// CentreScope returns the SQL condition that centreColumn is a centre in the actor's scope.
+// Pass it to Where, or as a ? argument of Raw.
+func (a Actor) CentreScope(centreColumn string) clause.Expr {
+	if a.IsAdmin() {
+		return gorm.Expr(centreColumn+" IN (SELECT id FROM centres WHERE organisation_id = ?)", a.OrganisationID)
+	}
+	return gorm.Expr(centreColumn+" = ANY(CAST(? AS uuid[]))", a.CentreIDs)
+}
+
+// TaskScope returns the SQL condition that the daily_tasks row named taskAlias is visible to the actor.
+func (a Actor) TaskScope(taskAlias string) clause.Expr {
+	isOwner := gorm.Expr(taskAlias+".user_id = ?", a.UserID)
+	if !a.CanManage() {
+		return isOwner
+	}
+	return gorm.Expr("( ? OR ? )", isOwner, a.CentreScope(taskAlias+".centre_id"))
+}
+
+// GetCentre returns a centre in the actor's scope, or not_found.
+func GetCentre(db *gorm.DB, actor Actor, centreID uuid.UUID) (model.Centre, error) {
+	var centre model.Centre
+	err := db.Where(actor.CentreScope("id")).Where("id = ?", centreID).Take(&centre).Error
+	return centre, apperror.FromLookup(err, "centre")
+}
+
+// ListCentres resolves a centreId filter: that centre, or for nil every centre in the actor's scope, by name.
+func ListCentres(db *gorm.DB, actor Actor, centreID *uuid.UUID) ([]model.Centre, error) {
+	if centreID != nil {
+		centre, err := GetCentre(db, actor, *centreID)
+		return []model.Centre{centre}, err
+	}
+	var centres []model.Centre
+	if err := db.Where(actor.CentreScope("id")).Order("lower(name)").Find(&centres).Error; err != nil {
+		return nil, fmt.Errorf("list centres: %w", err)
+	}
+	return centres, nil
+}
+
+// GetCentreIDs returns the ids of centres as one SQL parameter.
+func GetCentreIDs(centres []model.Centre) database.UUIDArray {
+	centreIDs := make(database.UUIDArray, len(centres))
+	for index, centre := range centres {
+		centreIDs[index] = centre.ID
+	}
+	return centreIDs
+}

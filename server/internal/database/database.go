@@ -1,0 +1,80 @@
+// Package database opens and migrates PostgreSQL.
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io"
+	"net"
+	"strings"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/stdlib"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+)
+
+const connectTimeout = 5 * time.Second
+
+// Open connects to databaseURL with a pool of at most maxConnections.
+func Open(ctx context.Context, databaseURL string, maxConnections int) (*gorm.DB, error) {
+	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse database URL: %w", err)
+	}
+	connectionConfig.ConnectTimeout = connectTimeout
+	// JIT compilation takes longer than any statement of this server.
+	connectionConfig.RuntimeParams["jit"] = "off"
+
+	pool := stdlib.OpenDB(*connectionConfig)
+	pool.SetMaxOpenConns(maxConnections)
+	pool.SetMaxIdleConns(maxConnections)
+	pool.SetConnMaxIdleTime(time.Minute)
+	if err := pool.PingContext(ctx); err != nil {
+		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL: %w", err), pool.Close())
+	}
+
+	return gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		// GORM's logger prints statement parameters, which hold personal data.
+		Logger:                 logger.Discard,
+		SkipDefaultTransaction: true,
+		DisableAutomaticPing:   true,
+		CreateBatchSize:        1000,
+	})
+}
+
+// Close closes the pool of db.
+func Close(db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return fmt.Errorf("get connection pool: %w", err)
+	}
+	return pool.Close()
+}
+
+// IsConstraintViolation reports whether err is a violation of the named constraint or unique index.
+func IsConstraintViolation(err error, constraintName string) bool {
+	var postgresError *pgconn.PgError
+	return errors.As(err, &postgresError) && postgresError.ConstraintName == constraintName
+}
+
+// IsUnavailable reports whether err means that PostgreSQL is unreachable or shutting down.
+func IsUnavailable(err error) bool {
+	var postgresError *pgconn.PgError
+	if errors.As(err, &postgresError) {
+		// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
+		class := postgresError.Code[:2]
+		return class == "08" || class == "53" || class == "57"
+	}
+	var networkError net.Error
+	return errors.As(err, &networkError) || errors.Is(err, io.ErrUnexpectedEOF)
+}
+
+// BuildContainsPattern returns a LIKE pattern that matches text literally, anywhere in a value.
+func BuildContainsPattern(text string) string {
+	return "%" + strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`).Replace(text) + "%"
+}

@@ -1,0 +1,19 @@
+package model
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+
+	"walkround/server/api"
+)
+
+// Photo is a row of photos.
+type Photo struct {
+	ID             uuid.UUID
+	OrganisationID uuid.UUID
+	UploadedBy     uuid.UUID
+	Source         api.PhotoSource
+	CreatedAt      time.Time
+	DeletedAt      *time.Time
+}

@@ -1,0 +1,17 @@
+// Package progress reports completion by centre and person, and sends overdue alerts.
+package progress
+
+import (
+	"time"
+
+	"gorm.io/gorm"
+
+	"walkround/server/internal/eventstream"
+)
+
+// Service implements the package's operations.
+type Service struct {
+	DB     *gorm.DB
+	Now    func() time.Time
+	Events *eventstream.Broker
+}

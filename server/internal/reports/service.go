@@ -1,0 +1,17 @@
+// Package reports summarises and exports records over a range of dates.
+package reports
+
+import (
+	"time"
+
+	"gorm.io/gorm"
+
+	"walkround/server/internal/eventstream"
+)
+
+// Service implements the package's operations.
+type Service struct {
+	DB     *gorm.DB
+	Now    func() time.Time
+	Events *eventstream.Broker
+}

@@ -1,0 +1,17 @@
+// Package tasks generates daily tasks and records what staff do with them.
+package tasks
+
+import (
+	"time"
+
+	"gorm.io/gorm"
+
+	"walkround/server/internal/eventstream"
+)
+
+// Service implements the package's operations.
+type Service struct {
+	DB     *gorm.DB
+	Now    func() time.Time
+	Events *eventstream.Broker
+}
