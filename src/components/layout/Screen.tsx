@@ -69,7 +69,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   footer: {
     gap: spacing.sm,
-    marginTop: 'auto',
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     borderTopWidth: 1,

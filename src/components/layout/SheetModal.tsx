@@ -9,10 +9,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { colors, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { SheetBackdrop } from './SheetBackdrop';
+import { SheetBackground } from './SheetBackground';
 import { IsInSheetContext, SheetStackContext } from './sheetContexts';
+import { SheetHandle } from './SheetHandle';
 import { useSheetPresentation } from './useSheetPresentation';
 
 const tallSnapPoints = ['90%'];
@@ -123,30 +125,7 @@ export function SheetModal({
   );
 }
 
-// The library's background and handle expose untranslated screen reader elements.
-function SheetBackground() {
-  return <View style={[StyleSheet.absoluteFill, styles.background]} />;
-}
-
-function SheetHandle() {
-  return <View style={styles.handle} />;
-}
-
 const styles = StyleSheet.create({
-  background: {
-    pointerEvents: 'none',
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginVertical: 10,
-    borderRadius: radii.round,
-    backgroundColor: colors.fieldBorder,
-  },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   tall: { flex: 1 },
 });
