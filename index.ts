@@ -1,5 +1,13 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
 
 import { App } from '@/App';
+import { nativeServices } from '@/services/nativeServices';
 
-registerRootComponent(App);
+const apiBaseUrl: unknown = Constants.expoConfig?.extra?.apiBaseUrl;
+if (typeof apiBaseUrl !== 'string' || apiBaseUrl === '') {
+  throw new Error('extra.apiBaseUrl is empty: set API_BASE_URL when building the app');
+}
+
+registerRootComponent(() => createElement(App, { services: nativeServices, apiBaseUrl }));

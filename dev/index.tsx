@@ -1,5 +1,23 @@
+import './browserPatches';
+
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
 import { App } from '@/App';
+import { nativeServices } from '@/services/nativeServices';
 
-registerRootComponent(App);
+import logins from './accounts.json';
+import { getApiBaseUrl } from './getApiBaseUrl';
+import { createBrowserServices } from './services/browserServices';
+
+const services = Platform.OS === 'web' ? createBrowserServices() : nativeServices;
+const testLogins = logins.accounts.map((account) => ({
+  ...account,
+  organisationCode: logins.organisationCode,
+}));
+
+function DevApp() {
+  return <App services={services} apiBaseUrl={getApiBaseUrl()} testLogins={testLogins} />;
+}
+
+registerRootComponent(DevApp);

@@ -75,9 +75,10 @@ export function startQueryCache(context: StoreContext): void {
     (state) => state.api.queries,
     (queries, previousQueries = queries) => {
       for (const [cacheKey, query] of Object.entries(queries)) {
-        const previousQuery = previousQueries[cacheKey];
-        // An entry with no predecessor is a new request or a restored result.
-        const savedQuery = previousQuery && query !== previousQuery && toSavedQuery(query);
+        if (query === previousQueries[cacheKey]) continue;
+        const saved = store.getState().savedQueries.entries[cacheKey];
+        const isSaved = saved?.data === query?.data && saved?.requestId === query?.requestId;
+        const savedQuery = !isSaved && toSavedQuery(query);
         if (savedQuery) store.dispatch(querySaved({ cacheKey, query: savedQuery }));
       }
     },

@@ -14,3 +14,4 @@ export {
 export { backoffSkipped, itemDiscarded, itemPhotoReplaced, itemRetried } from './outboxSlice';
 export { selectRecord, selectRecordList, selectRecords } from './recordSelectors';
 export { uploadPhoto } from './uploadPhoto';
+export { RecordSyncLabel } from './RecordSyncLabel';

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/api';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/features/connection/useNow';
+import { formatDateTime } from '@/i18n/format';
+import { useAppDispatch } from '@/store';
+
+import type { OutboxItem } from './outboxItem';
+import { OutboxItemTile } from './OutboxItemTile';
+import { itemRetried } from './outboxSlice';
+
+/** Returns what the user typed besides the title. */
+function getDetailTexts(item: OutboxItem): string[] {
+  switch (item.kind) {
+    case 'issue_create':
+    case 'issue_update':
+      return [item.payload.note];
+    case 'visitor_create':
+      return [item.payload.company, item.payload.host, item.payload.purpose];
+    case 'service_request_create':
+      return [item.payload.requester];
+    default:
+      return [];
+  }
+}
+
+interface FailedItemCardProps {
+  item: OutboxItem;
+  onDiscard(item: OutboxItem): void;
+}
+
+export function FailedItemCard({ item, onDiscard }: FailedItemCardProps) {
+  const { t } = useTranslation(['sync', 'common']);
+  const dispatch = useAppDispatch();
+  const nowMs = useNow();
+  const detailText = getDetailTexts(item).filter(Boolean).join(' · ');
+  const getLabels = (action: string) => ({
+    label: action,
+    accessibilityLabel: t('actionOnItem', { action, title: item.title }),
+  });
+
+  return (
+    <Card>
+      <Row>
+        <OutboxItemTile item={item} />
+        <Stack gap="none" fill>
+          <Text variant="bodyMedium">{item.title}</Text>
+          <Text color="danger">{getErrorMessage({ code: item.lastError })}</Text>
+        </Stack>
+      </Row>
+      {detailText ? <Text selectable>{detailText}</Text> : null}
+      <Text variant="caption" color="muted">
+        {`${t(`kinds.${item.kind}`)} · ${formatDateTime(item.actionAt, nowMs)}`}
+      </Text>
+      <Row gap="sm" wrap>
+        <Button
+          {...getLabels(t('common:actions.retry'))}
+          variant="tonal"
+          compact
+          fill
+          onPress={() => dispatch(itemRetried(item.id))}
+        />
+        <Button
+          {...getLabels(t('common:actions.discard'))}
+          variant="danger"
+          compact
+          onPress={() => onDiscard(item)}
+        />
+      </Row>
+    </Card>
+  );
+}
