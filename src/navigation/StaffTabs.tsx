@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { createTabIcon } from '@/components/layout/createTabIcon';
+import { IssuesScreen } from '@/screens/common/IssuesScreen';
+import { ServiceRequestsScreen } from '@/screens/common/ServiceRequestsScreen';
+import { SettingsScreen } from '@/screens/common/SettingsScreen';
+import { VisitorsScreen } from '@/screens/common/VisitorsScreen';
+import { TodayScreen } from '@/screens/staff/TodayScreen';
+
+import { renderTabBar, screenOptions, Tabs } from './navigators';
+
+export function StaffTabs() {
+  const { t } = useTranslation('navigation');
+
+  return (
+    <Tabs.Navigator screenOptions={screenOptions} tabBar={renderTabBar}>
+      <Tabs.Screen
+        name="Today"
+        component={TodayScreen}
+        options={{
+          title: t('today'),
+          tabBarIcon: createTabIcon('checkbox-circle-line', 'checkbox-circle-fill'),
+        }}
+      />
+      <Tabs.Screen
+        name="Issues"
+        component={IssuesScreen}
+        options={{
+          title: t('issues'),
+          tabBarIcon: createTabIcon('error-warning-line', 'error-warning-fill'),
+        }}
+      />
+      <Tabs.Screen
+        name="Visitors"
+        component={VisitorsScreen}
+        options={{
+          title: t('visitors'),
+          tabBarIcon: createTabIcon('id-card-line', 'id-card-fill'),
+        }}
+      />
+      <Tabs.Screen
+        name="ServiceRequests"
+        component={ServiceRequestsScreen}
+        options={{
+          title: t('requests'),
+          tabBarIcon: createTabIcon('service-line', 'service-fill'),
+        }}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{
+          title: t('settings'),
+          tabBarIcon: createTabIcon('settings-4-line', 'settings-4-fill'),
+        }}
+      />
+    </Tabs.Navigator>
+  );
+}

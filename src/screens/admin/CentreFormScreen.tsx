@@ -1,0 +1,3 @@
+export function CentreFormScreen() {
+  return null;
+}

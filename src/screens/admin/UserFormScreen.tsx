@@ -1,0 +1,3 @@
+export function UserFormScreen() {
+  return null;
+}

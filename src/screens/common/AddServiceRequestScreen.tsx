@@ -1,0 +1,3 @@
+export function AddServiceRequestScreen() {
+  return null;
+}

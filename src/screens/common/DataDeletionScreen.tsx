@@ -1,0 +1,3 @@
+export function DataDeletionScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ServiceRequestsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EmployeeDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TaskSetEditorScreen() {
+  return null;
+}
