@@ -2,10 +2,12 @@
 package media
 
 import (
+	"sync/atomic"
 	"time"
 
 	"gorm.io/gorm"
 
+	"walkround/server/api"
 	"walkround/server/internal/eventstream"
 	"walkround/server/internal/objectstore"
 )
@@ -16,4 +18,10 @@ type Service struct {
 	Now    func() time.Time
 	Events *eventstream.Broker
 	Store  *objectstore.Store
+
+	activeUploadCount atomic.Int64
+}
+
+func getObjectKey(objectPrefix string, size api.PhotoSize) string {
+	return objectPrefix + "-" + string(size) + ".jpg"
 }

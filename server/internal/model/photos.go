@@ -14,6 +14,14 @@ type Photo struct {
 	OrganisationID uuid.UUID
 	UploadedBy     uuid.UUID
 	Source         api.PhotoSource
+	ObjectPrefix   string
 	CreatedAt      time.Time
 	DeletedAt      *time.Time
+	IsRetained     bool
+}
+
+// ObjectDeletion is a row of object_deletions.
+type ObjectDeletion struct {
+	ObjectPrefix string
+	DueAt        time.Time
 }
