@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 
 import { act } from '@testing-library/react-native';
 
@@ -18,7 +19,6 @@ const controllers = new Set();
 afterEach(() => {
   controllers.forEach((controller) => controller.abort());
   controllers.clear();
-  if (jest.isMockFunction(setTimeout) || 'clock' in setTimeout) jest.clearAllTimers();
 });
 
 /** Runs the fake clock forward, with every timer and promise that falls due. */
@@ -45,7 +45,12 @@ function storeSession({ storage, tokenStore }, { user, accessToken, refreshToken
  * Creates a phone and its server, on fake timers. `user` is signed in already, unless it is null.
  * Nothing runs until `start`.
  */
-export function createTestApp({ user = buildUser(), routes = {}, services = {}, now = testNow } = {}) {
+export function createTestApp({
+  user = buildUser(),
+  routes = {},
+  services = {},
+  now = testNow,
+} = {}) {
   jest.useFakeTimers({ now: new Date(now), doNotFake: ['nextTick', 'queueMicrotask'] });
   const network = createFakeNetwork();
   const accounts = createFakeAccounts(network);
@@ -64,6 +69,7 @@ export function createTestApp({ user = buildUser(), routes = {}, services = {}, 
 
     async start() {
       controller = new AbortController();
+      setMaxListeners(Infinity, controller.signal);
       controllers.add(controller);
       app.runtime = createAppRuntime(bindToProcess(app.services, controller.signal), testBaseUrl);
       await runAndSettle(() => app.runtime.start(controller.signal));

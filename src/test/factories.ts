@@ -146,4 +146,8 @@ export const buildServiceRequest = (overrides = {}) => ({
   ...overrides,
 });
 
-export const buildPage = (items = [], overrides = {}) => ({ items, nextCursor: null, ...overrides });
+export const buildPage = (items = [], overrides = {}) => ({
+  items,
+  nextCursor: null,
+  ...overrides,
+});

@@ -36,7 +36,10 @@ export function createFakeAccounts(network) {
     const user = usersById.get(userIdsByRefreshToken.get(body.refreshToken));
     return getRejection(user, 'unauthenticated') ?? createSession(user);
   });
-  network.on('POST /auth/logout', ({ body }) => void userIdsByRefreshToken.delete(body.refreshToken));
+  network.on(
+    'POST /auth/logout',
+    ({ body }) => void userIdsByRefreshToken.delete(body.refreshToken),
+  );
   network.on('GET /me', ({ user }) => user);
   network.on('GET /centres', ({ user }) => buildPage(user.centres.map(buildCentre)));
 

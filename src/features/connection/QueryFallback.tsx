@@ -15,7 +15,11 @@ interface QueryFallbackProps {
 }
 
 /** Shows the loading, offline or error state of a query that has no data. */
-export function QueryFallback({ query, skeleton = <SkeletonList />, children }: QueryFallbackProps) {
+export function QueryFallback({
+  query,
+  skeleton = <SkeletonList />,
+  children,
+}: QueryFallbackProps) {
   const { t } = useTranslation(['sync', 'common']);
   if (getQueryData(query) !== undefined) return children;
   if (!query.error) return skeleton;

@@ -31,7 +31,9 @@ export function DiscardItemSheet({ item, visible, onClose }: DiscardItemSheetPro
       danger
       icon="delete-bin-line"
       title={t('discard.title')}
-      body={count > 0 ? t('discard.bodyWithDependants', { title, count }) : t('discard.body', { title })}
+      body={
+        count > 0 ? t('discard.bodyWithDependants', { title, count }) : t('discard.body', { title })
+      }
       confirmLabel={t('common:actions.discard')}
       cancelLabel={t('discard.keep')}
       onConfirm={discardItem}
