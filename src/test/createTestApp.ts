@@ -72,7 +72,7 @@ export function createTestApp({
       setMaxListeners(Infinity, controller.signal);
       controllers.add(controller);
       app.runtime = createAppRuntime(bindToProcess(app.services, controller.signal), testBaseUrl);
-      await runAndSettle(() => app.runtime.start(controller.signal));
+      await runAndSettle(() => void app.runtime.start(controller.signal));
       return app;
     },
     /** Ends the process. Writes that are not stored yet are lost. */
