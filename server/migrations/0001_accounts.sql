@@ -50,6 +50,38 @@ CREATE TABLE sessions (
 );
 CREATE INDEX ON sessions (user_id);
 
+CREATE TABLE refresh_tokens (
+    token_hash bytea PRIMARY KEY,
+    session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
+    -- One more than the generation of the token that was exchanged for this one.
+    generation integer NOT NULL
+);
+CREATE INDEX ON refresh_tokens (session_id);
+
+-- A token identifies a device, so it belongs to the session that registered it last.
+CREATE TABLE push_tokens (
+    token      text PRIMARY KEY,
+    session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE
+);
+CREATE INDEX ON push_tokens (session_id);
+
+CREATE TABLE password_reset_codes (
+    user_id       uuid PRIMARY KEY REFERENCES users,
+    code_hash     bytea NOT NULL,
+    failure_count integer NOT NULL,
+    expires_at    timestamptz NOT NULL
+);
+
+-- Attempts that count towards a limit, whether or not the login exists.
+CREATE TABLE throttled_attempts (
+    id         bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+    -- SHA-256 of the organisation code and email.
+    login_hash bytea NOT NULL,
+    kind       text NOT NULL CHECK (kind IN ('password', 'reset_request', 'reset_code')),
+    expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON throttled_attempts (login_hash, kind);
+
 CREATE TABLE deletion_requests (
     id           uuid PRIMARY KEY,
     user_id      uuid NOT NULL REFERENCES users,

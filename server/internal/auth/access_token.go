@@ -71,9 +71,9 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (access.
 	case err != nil && !errors.Is(err, gorm.ErrRecordNotFound):
 		return access.Actor{}, fmt.Errorf("load user %s: %w", claims.Subject, err)
 	case err == nil && !row.Active:
-		return access.Actor{}, apperror.New(api.ErrorCodeAccessRemoved, "user is disabled")
+		return access.Actor{}, errAccessRemoved
 	case !row.HasSession:
-		return access.Actor{}, apperror.New(api.ErrorCodeUnauthenticated, "session has ended")
+		return access.Actor{}, errSessionEnded
 	}
 	row.SessionID = claims.SessionID
 	row.TokenExpiresAt = claims.ExpiresAt.Time

@@ -57,6 +57,21 @@ type Session struct {
 	LastUsedAt time.Time
 }
 
+// RefreshToken is a row of refresh_tokens.
+type RefreshToken struct {
+	TokenHash  []byte
+	SessionID  uuid.UUID
+	Generation int
+}
+
+// PasswordResetCode is a row of password_reset_codes.
+type PasswordResetCode struct {
+	UserID       uuid.UUID
+	CodeHash     []byte
+	FailureCount int
+	ExpiresAt    time.Time
+}
+
 // DeletionRequest is a row of deletion_requests.
 type DeletionRequest struct {
 	ID          uuid.UUID
