@@ -4,6 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import type { TestLogin } from '@/features/session';
+import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services';
 import { createAppRuntime } from '@/store/createAppRuntime';
 
@@ -26,5 +27,9 @@ export function App({ services, apiBaseUrl, testLogins }: AppProps) {
     return () => controller.abort();
   }, [runtime]);
 
-  return <AppProviders runtime={runtime} testLogins={testLogins} />;
+  return (
+    <AppProviders runtime={runtime} testLogins={testLogins}>
+      <RootNavigator />
+    </AppProviders>
+  );
 }

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
@@ -20,7 +20,7 @@ export function SyncBanner({ query }: { query?: QueryResult }) {
   const failedCount = useAppSelector((state) => selectFailedItems(state).length);
   const isOffline = useAppSelector(selectIsOffline);
   const offlineCount = useAppSelector((state) => (isOffline ? selectUnsentCount(state) : 0));
-  const openSync = () => navigation.dispatch(CommonActions.navigate('Sync'));
+  const openSync = () => navigation.navigate('Sync');
 
   if (storageFailure === 'write') {
     return <Banner tone="danger" icon="alert-line" text={t('storage.write')} onPress={openSync} />;
