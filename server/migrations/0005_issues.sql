@@ -19,9 +19,13 @@ CREATE TABLE issues (
     CHECK ((status = 'resolved') = (resolved_at IS NOT NULL AND resolution_note IS NOT NULL))
 );
 CREATE INDEX ON issues (centre_id, status, raised_at DESC, id DESC);
+CREATE INDEX ON issues (raised_by);
+CREATE INDEX ON issues (assignee_id) WHERE assignee_id IS NOT NULL;
 
 CREATE TABLE issue_events (
     id          uuid PRIMARY KEY,
+    -- Orders the events of one issue that have the same timestamp.
+    sequence    bigint GENERATED ALWAYS AS IDENTITY,
     issue_id    uuid NOT NULL REFERENCES issues,
     type        text NOT NULL CHECK (type IN ('raised', 'status_changed', 'assigned', 'update')),
     from_status issue_status,
