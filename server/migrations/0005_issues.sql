@@ -20,6 +20,7 @@ CREATE TABLE issues (
 );
 CREATE INDEX ON issues (centre_id, status, raised_at DESC, id DESC);
 CREATE INDEX ON issues (raised_by);
+CREATE INDEX ON issues (photo_key) WHERE photo_key IS NOT NULL;
 CREATE INDEX ON issues (assignee_id) WHERE assignee_id IS NOT NULL;
 
 CREATE TABLE issue_events (
