@@ -4,6 +4,5 @@ import { generatedApi } from './generated';
 export const api = generatedApi.enhanceEndpoints({
   endpoints: {
     getMe: { providesTags: ['users', 'centres'] },
-    getReportSummary: { providesTags: [] },
   },
 });

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setMaxListeners } from 'node:events';
 
 import { act } from '@testing-library/react-native';
 
@@ -69,7 +68,6 @@ export function createTestApp({
 
     async start() {
       controller = new AbortController();
-      setMaxListeners(Infinity, controller.signal);
       controllers.add(controller);
       app.runtime = createAppRuntime(bindToProcess(app.services, controller.signal), testBaseUrl);
       await runAndSettle(() => void app.runtime.start(controller.signal));

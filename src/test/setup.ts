@@ -1,5 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { setMaxListeners } from 'node:events';
+
+// The store's background processes share one AbortSignal, and Node warns above 10 listeners.
+setMaxListeners(50);
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
