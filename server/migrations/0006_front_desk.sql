@@ -29,4 +29,4 @@ CREATE TABLE service_requests (
     status_client_id uuid NOT NULL,
     version          integer NOT NULL
 );
-CREATE INDEX ON service_requests (centre_id, status, created_at DESC, id DESC);
+CREATE INDEX ON service_requests (centre_id, status DESC, created_at DESC, id DESC);
