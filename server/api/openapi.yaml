@@ -528,6 +528,7 @@ paths:
       summary: Returns a person's tasks for a date (managers).
       parameters:
         - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/CentreFilter' }
         - { $ref: '#/components/parameters/DateFilter' }
       responses:
         '200':

@@ -336,6 +336,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/employees/${encodeURIComponent(String(queryArg.id))}/tasks`,
           params: {
+            centreId: queryArg.centreId,
             date: queryArg.date,
           },
         }),
@@ -728,6 +729,8 @@ export type ListEmployeesApiArg = {
 export type GetEmployeeTasksApiResponse = /** status 200 OK */ EmployeeTasks;
 export type GetEmployeeTasksApiArg = {
   id: string;
+  /** Defaults to all of the caller's centres. */
+  centreId?: string;
   /** Defaults to each centre's current date. */
   date?: LocalDate;
 };
