@@ -1,6 +1,13 @@
 import { defineConfig } from '@playwright/test';
 
-import { apiPort, apiUrl, appPort, appUrl, databaseUrl, findChromium } from './e2e/support/environment';
+import {
+  apiPort,
+  apiUrl,
+  appPort,
+  appUrl,
+  databaseUrl,
+  findChromium,
+} from './e2e/support/environment';
 
 const phoneViewport = { width: 390, height: 844 };
 const smallPhoneViewport = { width: 320, height: 568 };

@@ -1,4 +1,4 @@
 require('tsx/cjs');
-const productionConfig = require('../app.config.ts').default;
+const { createBaseConfig } = require('../app.config.ts');
 
-module.exports = { ...productionConfig, platforms: ['ios', 'android', 'web'] };
+module.exports = { ...createBaseConfig('../assets'), platforms: ['ios', 'android', 'web'] };

@@ -17,7 +17,12 @@ function startChildProcess(command: string, commandArguments: string[], cwd: str
   const childProcess = spawn(command, commandArguments, {
     cwd,
     stdio: 'inherit',
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, EXPO_PUBLIC_API_PORT: apiPort },
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      ...process.env,
+      EXPO_PUBLIC_API_PORT: apiPort,
+    },
   });
   childProcess.on('exit', (exitCode) => {
     process.exitCode ||= exitCode ?? 0;

@@ -76,7 +76,11 @@ export class Account {
     const form = new FormData();
     form.append('clientId', randomUUID());
     form.append('photoSource', photoSource);
-    form.append('file', new Blob([readFileSync(getDemoPhotoPath(name))], { type: 'image/jpeg' }), 'photo.jpg');
+    form.append(
+      'file',
+      new Blob([readFileSync(getDemoPhotoPath(name))], { type: 'image/jpeg' }),
+      'photo.jpg',
+    );
     return (await this.post('/media', form)).photoKey;
   }
 

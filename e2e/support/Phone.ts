@@ -18,7 +18,13 @@ export class Phone {
     readonly page: Page,
     language: string,
   ) {
-    const i18n = createInstance({ resources: { en, hi }, lng: language, defaultNS: 'common', initAsync: false, interpolation: { escapeValue: false } });
+    const i18n = createInstance({
+      resources: { en, hi },
+      lng: language,
+      defaultNS: 'common',
+      initAsync: false,
+      interpolation: { escapeValue: false },
+    });
     void i18n.init();
     this.t = i18n.t;
     page.on('pageerror', (error) => this.pageErrors.push(error));

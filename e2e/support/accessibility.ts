@@ -16,7 +16,11 @@ const axeRules = [
 async function findAxeViolations(page: Page): Promise<string[]> {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(
-    (runOnly) => window.axe.run({ exclude: ['[aria-hidden="true"]'] }, { runOnly, resultTypes: ['violations'] }),
+    (runOnly) =>
+      window.axe.run(
+        { exclude: ['[aria-hidden="true"]'] },
+        { runOnly, resultTypes: ['violations'] },
+      ),
     axeRules,
   );
   return violations.flatMap(({ id, nodes }) =>
@@ -34,11 +38,17 @@ function findSizeViolations(): string[] {
   const violations: string[] = [];
 
   for (const element of document.querySelectorAll<HTMLElement>('#root *')) {
-    if (element.closest('[aria-hidden="true"]') || !element.checkVisibility({ opacityProperty: true })) continue;
+    if (
+      element.closest('[aria-hidden="true"]') ||
+      !element.checkVisibility({ opacityProperty: true })
+    )
+      continue;
 
     const { offsetWidth: width, offsetHeight: height } = element;
     if (element.matches(controlSelector) && Math.min(width, height) < minTargetSize) {
-      violations.push(`target is ${width} x ${height}: ${element.ariaLabel ?? element.textContent}`);
+      violations.push(
+        `target is ${width} x ${height}: ${element.ariaLabel ?? element.textContent}`,
+      );
     }
 
     const ownText = [...element.childNodes]
@@ -48,7 +58,9 @@ function findSizeViolations(): string[] {
     const isSentence = /\s.+[.?!।]$/.test(ownText);
     const minFontSize = element.closest('[role="tab"]')
       ? minTabFontSize
-      : isSentence ? minSentenceFontSize : minCaptionFontSize;
+      : isSentence
+        ? minSentenceFontSize
+        : minCaptionFontSize;
     const fontSize = parseFloat(getComputedStyle(element).fontSize);
     if (ownText && fontSize < minFontSize) violations.push(`text is ${fontSize} px: ${ownText}`);
   }

@@ -68,14 +68,17 @@ function defineState(screen: ScreenDefinition, state: State, dataRoute?: RegExp)
     const phone = await openPhone();
     const { page, t } = phone;
 
-    const isDataRequest = (url: URL) => url.origin === apiUrl && Boolean(dataRoute?.test(url.pathname + url.search));
+    const isDataRequest = (url: URL) =>
+      url.origin === apiUrl && Boolean(dataRoute?.test(url.pathname + url.search));
     if (state === 'loading') await page.route(isDataRequest, () => undefined);
     if (state === 'failed') await page.route(isDataRequest, failRequest);
     if (screen.role) await phone.signIn(team[screen.role].credentials);
 
     const openScreen = async () => {
       await screen.open?.({ phone, page, t, team });
-      const skeleton = page.getByLabel(t('loading'), { exact: true }).and(page.locator(':visible:not([aria-hidden="true"] *)'));
+      const skeleton = page
+        .getByLabel(t('loading'), { exact: true })
+        .and(page.locator(':visible:not([aria-hidden="true"] *)'));
       if (state === 'loading') await expect(skeleton.first()).toBeVisible();
       else await expect(skeleton).toHaveCount(0);
       await waitUntilStable(page);
@@ -93,7 +96,9 @@ function defineState(screen: ScreenDefinition, state: State, dataRoute?: RegExp)
       expect(await findAccessibilityViolations(page)).toEqual([]);
     } else {
       const variant = project.name.replace('screenshots-', '');
-      await page.screenshot({ path: path.join(repositoryRoot, 'screenshots', variant, `${title}.png`) });
+      await page.screenshot({
+        path: path.join(repositoryRoot, 'screenshots', variant, `${title}.png`),
+      });
     }
   });
 }
