@@ -37,6 +37,7 @@ export const test = base.extend<Fixtures>({
     expect(phones.flatMap(({ pageErrors }) => pageErrors)).toEqual([]);
   },
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads fixture dependencies from this pattern.
   queryDatabase: async ({}, provide) => {
     const pool = new Pool({ connectionString: databaseUrl, max: 1 });
     await provide(async (statement, values) => (await pool.query(statement, values)).rows);
