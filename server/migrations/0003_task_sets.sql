@@ -17,7 +17,7 @@ CREATE TABLE task_templates (
     area                 area NOT NULL,
     title                text NOT NULL CHECK (char_length(title) BETWEEN 1 AND 80),
     instructions         text NOT NULL CHECK (char_length(instructions) <= 500),
-    -- When the photo requirement was switched on. Null if no photo is required.
+    -- When the photo requirement was switched on: the Unix epoch if from the start, null if it is off.
     photo_required_since timestamptz,
     sort_order           integer NOT NULL,
     archived_at          timestamptz

@@ -4,6 +4,8 @@ CREATE TABLE centre_days (
     timezone  text NOT NULL,
     starts_at timestamptz NOT NULL,
     ends_at   timestamptz NOT NULL CHECK (ends_at >= starts_at),
+    -- The tasks of all of the centre's staff exist for this date.
+    generated boolean NOT NULL DEFAULT false,
     PRIMARY KEY (centre_id, date)
 );
 CREATE INDEX ON centre_days (centre_id, ends_at);
@@ -31,6 +33,8 @@ CREATE TABLE daily_tasks (
     excused              boolean NOT NULL DEFAULT false,
     -- The task is no longer assigned.
     removed_at           timestamptz,
+    -- The centre that the task was at before its owner moved.
+    previous_centre_id   uuid REFERENCES centres,
     version              integer NOT NULL DEFAULT 1,
     UNIQUE (user_id, date, template_id),
     FOREIGN KEY (centre_id, date) REFERENCES centre_days,
@@ -58,6 +62,7 @@ CREATE TABLE task_events (
 CREATE INDEX ON task_events (photo_key) WHERE photo_key IS NOT NULL;
 
 -- Counts of the daily_tasks rows that are done, or pending and neither excused nor removed.
+-- A row exists only while total_count is positive. Future dates have rows too.
 CREATE TABLE daily_progress (
     centre_id   uuid NOT NULL,
     date        date NOT NULL,

@@ -11,11 +11,12 @@ import (
 
 // CentreDay is a row of centre_days.
 type CentreDay struct {
-	CentreID uuid.UUID
-	Date     localdate.Date
-	Timezone string
-	StartsAt time.Time
-	EndsAt   time.Time
+	CentreID  uuid.UUID
+	Date      localdate.Date
+	Timezone  string
+	StartsAt  time.Time
+	EndsAt    time.Time
+	Generated bool
 }
 
 // DailyTask is a row of daily_tasks.
@@ -39,6 +40,7 @@ type DailyTask struct {
 	PhotoClientID      *uuid.UUID
 	Excused            bool
 	RemovedAt          *time.Time
+	PreviousCentreID   *uuid.UUID
 	Version            int
 }
 
