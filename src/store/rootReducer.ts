@@ -4,6 +4,7 @@ import { api } from '@/api';
 import { centresSlice } from '@/features/centres/centresSlice';
 import { connectionSlice } from '@/features/connection/connectionSlice';
 import { draftsSlice } from '@/features/drafts/draftsSlice';
+import { liveUpdatesSlice } from '@/features/liveUpdates/liveUpdatesSlice';
 import { acknowledgementsSlice } from '@/features/outbox/acknowledgementsSlice';
 import { outboxSlice } from '@/features/outbox/outboxSlice';
 import { preferencesSlice } from '@/features/preferences/preferencesSlice';
@@ -19,6 +20,7 @@ export const sliceReducers = {
   centres: centresSlice.reducer,
   connection: connectionSlice.reducer,
   drafts: draftsSlice.reducer,
+  liveUpdates: liveUpdatesSlice.reducer,
   outbox: outboxSlice.reducer,
   preferences: preferencesSlice.reducer,
   savedQueries: savedQueriesSlice.reducer,

@@ -1,0 +1,1 @@
+export { useLiveStatus, type LiveStatus } from './useLiveStatus';
