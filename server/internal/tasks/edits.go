@@ -36,15 +36,16 @@ func ResyncUsers(tx *gorm.DB, organisationID uuid.UUID, userIDs database.UUIDArr
 	if err != nil {
 		return nil, err
 	}
+	// An edit can change a next working day without writing a task.
 	for _, centre := range centres {
 		changedDays = append(changedDays, ChangedDay{CentreID: centre.ID})
 	}
-	return buildEditEvents(organisationID, userIDs, changedDays), nil
+	return buildEditEvents(organisationID, changedDays), nil
 }
 
 // ResyncCentre is ResyncUsers for all of a centre's staff.
 func ResyncCentre(tx *gorm.DB, centre model.Centre, now time.Time) ([]eventstream.Event, error) {
-	staffIDs, err := listStaffIDs(tx, database.UUIDArray{centre.ID})
+	staffIDs, err := ListStaffIDs(tx, database.UUIDArray{centre.ID})
 	if err != nil {
 		return nil, err
 	}
@@ -87,10 +88,11 @@ func ApplyAbsence(tx *gorm.DB, organisationID uuid.UUID, absence model.Absence) 
 	if err := recountProgress(tx, userIDs, absence.StartDate, absence.EndDate); err != nil {
 		return nil, err
 	}
-	return buildEditEvents(organisationID, userIDs, changedDays), nil
+	return buildEditEvents(organisationID, changedDays), nil
 }
 
-func listStaffIDs(db *gorm.DB, centreIDs database.UUIDArray) ([]uuid.UUID, error) {
+// ListStaffIDs returns the active staff of centreIDs.
+func ListStaffIDs(db *gorm.DB, centreIDs database.UUIDArray) ([]uuid.UUID, error) {
 	var staffIDs []uuid.UUID
 	err := db.Raw(`
 		SELECT users.id FROM centre_members member JOIN users ON users.id = member.user_id
@@ -102,12 +104,9 @@ func listStaffIDs(db *gorm.DB, centreIDs database.UUIDArray) ([]uuid.UUID, error
 	return staffIDs, nil
 }
 
-// buildEditEvents notifies every user, since an edit can change a next working day without writing a task.
-func buildEditEvents(organisationID uuid.UUID, userIDs []uuid.UUID, changedDays []ChangedDay) []eventstream.Event {
+// buildEditEvents notifies the staff and managers of each centre in changedDays once.
+func buildEditEvents(organisationID uuid.UUID, changedDays []ChangedDay) []eventstream.Event {
 	var events []eventstream.Event
-	for _, userID := range userIDs {
-		events = append(events, eventstream.Event{Type: api.EventTypeTasks, OrganisationID: organisationID, UserID: userID})
-	}
 	isNotified := map[uuid.UUID]bool{}
 	for _, day := range changedDays {
 		if !isNotified[day.CentreID] {

@@ -83,7 +83,7 @@ func generateCurrentDays(db *gorm.DB, organisationID uuid.UUID, centres []model.
 			return nil
 		}
 
-		staffIDs, err := listStaffIDs(tx, dueCentreIDs)
+		staffIDs, err := ListStaffIDs(tx, dueCentreIDs)
 		if err != nil {
 			return err
 		}

@@ -19,8 +19,10 @@ import (
 const taskColumns = `task.*, day.timezone, day.starts_at, day.ends_at, users.display_name AS user_name,
 	photo.source AS photo_source, photo.deleted_at IS NOT NULL AS photo_removed`
 
-const checklistOrder = `array_position(ARRAY['washrooms', 'pantry', 'common_areas', 'soft_services'], CAST(task.area AS text)),
-	task.sort_order, task.title, task.id`
+// AreaOrder is the SQL sort key that puts a column named area in checklist order.
+const AreaOrder = "array_position(ARRAY['washrooms', 'pantry', 'common_areas', 'soft_services'], CAST(area AS text))"
+
+const checklistOrder = AreaOrder + ", task.sort_order, task.title, task.id"
 
 // taskRow is a task with the joined columns that a reply and an action need.
 type taskRow struct {
