@@ -1,6 +1,7 @@
 import type { Services } from '@/services';
 import { nativeServices } from '@/services/nativeServices';
 
+import { browserPhotoPicker } from './browserPhotoPicker';
 import { createBrowserPhotoStore } from './browserPhotoStore';
 import { browserTokenStore } from './browserTokenStore';
 
@@ -9,6 +10,7 @@ export function createBrowserServices(): Services {
   return {
     ...nativeServices,
     tokenStore: browserTokenStore,
+    photoPicker: browserPhotoPicker,
     photoStore: createBrowserPhotoStore(),
   };
 }

@@ -1,4 +1,5 @@
 import type { DeviceEvents } from './DeviceEvents';
+import type { PhotoPicker } from './PhotoPicker';
 import type { PhotoStore } from './PhotoStore';
 import type { TokenStore } from './TokenStore';
 
@@ -15,5 +16,6 @@ export interface Services {
   deviceEvents: DeviceEvents;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
+  photoPicker: PhotoPicker;
   photoStore: PhotoStore;
 }

@@ -1,4 +1,5 @@
 export type { DeviceEvents } from './DeviceEvents';
+export type { PhotoPicker } from './PhotoPicker';
 export type { LocalPhoto, PhotoStore, StoredPhoto } from './PhotoStore';
 export type { KeyValueStorage, Services } from './Services';
 export { ServicesContext, useServices } from './ServicesContext';

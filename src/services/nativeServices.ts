@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 
 import { nativeDeviceEvents } from './nativeDeviceEvents';
+import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativePhotoStore } from './nativePhotoStore';
 import { nativeTokenStore } from './nativeTokenStore';
 import type { Services } from './Services';
@@ -14,5 +15,6 @@ export const nativeServices: Services = {
   deviceEvents: nativeDeviceEvents,
   storage: AsyncStorage,
   tokenStore: nativeTokenStore,
+  photoPicker: nativePhotoPicker,
   photoStore: nativePhotoStore,
 };

@@ -30,6 +30,18 @@ function createFakePhotoStore() {
   };
 }
 
+function createFakePhotoPicker() {
+  return {
+    requestCameraPermission: jest.fn(async () => true),
+    pick: jest.fn(async () => 'file:///cache/picked.jpg'),
+    getPendingUri: jest.fn(async () => null),
+    compress: jest.fn(async () => ({ uri: 'file:///cache/compressed.jpg' })),
+    hasFile: jest.fn(async () => true),
+    deleteFile: jest.fn(async () => undefined),
+    openSettings: jest.fn(async () => undefined),
+  };
+}
+
 function createEmitter() {
   const listeners = new Set();
   return {
@@ -59,6 +71,7 @@ export function createFakeServices(network) {
     deviceEvents: createFakeDeviceEvents(),
     storage: createFakeStorage(),
     tokenStore: createFakeTokenStore(),
+    photoPicker: createFakePhotoPicker(),
     photoStore: createFakePhotoStore(),
   };
 }
