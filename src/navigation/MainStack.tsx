@@ -1,4 +1,5 @@
 import type { Role } from '@/api';
+import { useCaptureRecovery } from '@/features/photos';
 import { AdminScreen } from '@/screens/admin/AdminScreen';
 import { CentreFormScreen } from '@/screens/admin/CentreFormScreen';
 import { UserFormScreen } from '@/screens/admin/UserFormScreen';
@@ -27,6 +28,7 @@ import { StaffTabs } from './StaffTabs';
 
 /** Registers only the screens that `role` may open. */
 export function MainStack({ role }: { role: Role }) {
+  useCaptureRecovery();
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={role === 'staff' ? StaffTabs : ManagerTabs} />

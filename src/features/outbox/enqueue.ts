@@ -75,6 +75,7 @@ function enqueueTaskAction(
   kind: 'task_completion' | 'task_undo' | 'task_photo',
   task: TaskTarget,
   photo?: LocalPhoto,
+  timeMs?: number,
 ): AppThunk {
   return (dispatch, getState) => {
     const lastItem = selectRecordItems(getState(), task.id).at(-1);
@@ -84,20 +85,23 @@ function enqueueTaskAction(
     }
     const { id: recordId, centreId, title, lastActionAt: previousActionAt } = task;
     dispatch(
-      enqueue({ kind, payload: null }, { recordId, centreId, title, photo, previousActionAt }),
+      enqueue(
+        { kind, payload: null },
+        { recordId, centreId, title, photo, timeMs, previousActionAt },
+      ),
     );
   };
 }
 
 /** With a photo, corrects a completion that failed over its photo and keeps its `completedAt`. */
-export const enqueueCompletion = (task: TaskTarget, photo?: LocalPhoto) =>
-  enqueueTaskAction('task_completion', task, photo);
+export const enqueueCompletion = (task: TaskTarget, photo?: LocalPhoto, timeMs?: number) =>
+  enqueueTaskAction('task_completion', task, photo, timeMs);
 
 export const enqueueUndo = (task: TaskTarget) => enqueueTaskAction('task_undo', task);
 
 /** Corrects a completion that failed over its photo. Otherwise the status does not change. */
-export const enqueueTaskPhoto = (task: TaskTarget, photo: LocalPhoto) =>
-  enqueueTaskAction('task_photo', task, photo);
+export const enqueueTaskPhoto = (task: TaskTarget, photo: LocalPhoto, timeMs?: number) =>
+  enqueueTaskAction('task_photo', task, photo, timeMs);
 
 export function enqueueIssue(
   clientId: string,

@@ -51,12 +51,13 @@ export function beginCapture(request: CaptureRequest): AppThunk<Promise<Capture>
   };
 }
 
-function deliverPhoto({ target }: Capture, photo: LocalPhoto): AppThunk {
+function deliverPhoto({ target, startedAtMs }: Capture, photo: LocalPhoto): AppThunk {
   return (dispatch, getState) => {
     switch (target.kind) {
       case 'task': {
         const enqueue = target.completesTask ? enqueueCompletion : enqueueTaskPhoto;
-        dispatch(enqueue(target.task, photo));
+        // The tap's time is on the task's date, even if the photo arrives after midnight.
+        dispatch(enqueue(target.task, photo, startedAtMs));
         break;
       }
       case 'outboxItem':
