@@ -7,12 +7,13 @@ import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/features/connection/useNow';
+import { usePhotoCapture } from '@/features/photos';
 import { formatDateTime } from '@/i18n/format';
 import { useAppDispatch } from '@/store';
 
-import type { OutboxItem } from './outboxItem';
+import { needsNewPhoto, recordTypesByKind, type OutboxItem } from './outboxItem';
 import { OutboxItemTile } from './OutboxItemTile';
-import { itemRetried } from './outboxSlice';
+import { itemPhotoReplaced, itemRetried } from './outboxSlice';
 
 /** Returns what the user typed besides the title. */
 function getDetailTexts(item: OutboxItem): string[] {
@@ -38,6 +39,9 @@ export function FailedItemCard({ item, onDiscard }: FailedItemCardProps) {
   const { t } = useTranslation(['sync', 'common']);
   const dispatch = useAppDispatch();
   const nowMs = useNow();
+  const { capturePhoto, busyTargets, captureSheet } = usePhotoCapture();
+  const isPhotoFailure = needsNewPhoto(item);
+  const isPhotoOptional = recordTypesByKind[item.kind] === 'issue';
   const detailText = getDetailTexts(item).filter(Boolean).join(' · ');
   const getLabels = (action: string) => ({
     label: action,
@@ -59,11 +63,16 @@ export function FailedItemCard({ item, onDiscard }: FailedItemCardProps) {
       </Text>
       <Row gap="sm" wrap>
         <Button
-          {...getLabels(t('common:actions.retry'))}
+          {...getLabels(isPhotoFailure ? t('retakePhoto') : t('common:actions.retry'))}
           variant="tonal"
           compact
           fill
-          onPress={() => dispatch(itemRetried(item.id))}
+          loading={busyTargets.length > 0}
+          onPress={() =>
+            isPhotoFailure
+              ? void capturePhoto({ kind: 'outboxItem', itemId: item.id })
+              : dispatch(itemRetried(item.id))
+          }
         />
         <Button
           {...getLabels(t('common:actions.discard'))}
@@ -72,6 +81,15 @@ export function FailedItemCard({ item, onDiscard }: FailedItemCardProps) {
           onPress={() => onDiscard(item)}
         />
       </Row>
+      {isPhotoFailure && isPhotoOptional && (
+        <Button
+          {...getLabels(t('sendWithoutPhoto'))}
+          variant="text"
+          compact
+          onPress={() => dispatch(itemPhotoReplaced({ id: item.id, photo: null }))}
+        />
+      )}
+      {captureSheet}
     </Card>
   );
 }

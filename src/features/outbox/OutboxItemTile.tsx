@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/ui/glyphs';
 import { IconTile } from '@/components/ui/IconTile';
-import type { Tone } from '@/theme';
+import { PhotoThumbnail } from '@/features/photos';
+import { sizes, type Tone } from '@/theme';
 
 import type { OutboxItem, OutboxKind } from './outboxItem';
 
@@ -17,5 +18,6 @@ const appearancesByKind: Record<OutboxKind, { icon: IconName; tone: Tone }> = {
 };
 
 export function OutboxItemTile({ item }: { item: OutboxItem }) {
+  if (item.photo) return <PhotoThumbnail photoKey={item.photo.photoKey} size={sizes.iconTile} />;
   return <IconTile {...appearancesByKind[item.kind]} />;
 }

@@ -99,8 +99,8 @@ export const outboxSlice = createSlice({
       const item = findItem(state, id);
       if (item && hasFailed(item)) requeueItem(state, item);
     },
-    /** Corrects a failed item. It keeps its action time. */
-    itemPhotoReplaced(state, action: PayloadAction<{ id: string; photo: LocalPhoto }>) {
+    /** Corrects a failed item with a new photo or none. It keeps its action time. */
+    itemPhotoReplaced(state, action: PayloadAction<{ id: string; photo: LocalPhoto | null }>) {
       const item = findItem(state, action.payload.id);
       if (!item || !hasFailed(item)) return;
       item.photo = action.payload.photo;

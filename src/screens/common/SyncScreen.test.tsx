@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createClientId } from '@/api';
 import { enqueueCompletion, enqueueIssue, enqueueIssueUpdate } from '@/features/outbox';
 import { advanceTime, buildDailyTask, buildIssue, renderScreen, replyError } from '@/test';
+import { createFakeRecords } from '@/test/fakeRecords';
 
 import { SyncScreen } from './SyncScreen';
 
@@ -74,4 +75,46 @@ it('discards a failed change and its dependants after a confirmation that counts
   await userEvent.press(screen.getByRole('button', { name: 'Discard' }));
 
   expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+});
+
+describe('when a photo is too large', () => {
+  async function renderWithRejectedPhoto(enqueue) {
+    const app = await renderScreen(SyncScreen);
+    const { appliedWrites } = createFakeRecords(app.network);
+    app.network.once('POST /media', replyError(413, 'photo_too_large'));
+    const photo = app.addPhoto();
+    await app.dispatch(enqueue(photo));
+    return { appliedWrites, photo };
+  }
+
+  it('shows the reason and the photo', async () => {
+    await renderWithRejectedPhoto((photo) => enqueueCompletion(task, photo));
+
+    expect(screen.getByText('Photo too large')).toBeOnTheScreen();
+    expect(await screen.findByTestId('photo-thumbnail')).toBeOnTheScreen();
+  });
+
+  it('completes the task with a retaken photo', async () => {
+    const { appliedWrites, photo } = await renderWithRejectedPhoto((rejectedPhoto) =>
+      enqueueCompletion(task, rejectedPhoto),
+    );
+
+    await userEvent.press(screen.getByRole('button', { name: /^Retake photo/ }));
+    await screen.findByText('Everything is sent');
+
+    expect(appliedWrites).toMatchObject([{ recordId: task.id, photoKey: expect.any(String) }]);
+    expect(appliedWrites[0].photoKey).not.toBe(photo.photoKey);
+  });
+
+  it('sends an issue without the photo', async () => {
+    const { appliedWrites } = await renderWithRejectedPhoto((photo) =>
+      enqueueIssue(createClientId(), { ...issueFields, photo }),
+    );
+
+    await userEvent.press(screen.getByRole('button', { name: /^Send without the photo/ }));
+    await screen.findByText('Everything is sent');
+
+    expect(appliedWrites).toMatchObject([issueFields]);
+    expect(appliedWrites[0]).not.toHaveProperty('photoKey');
+  });
 });
