@@ -2,12 +2,12 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Area, LocalDate } from '@/api';
+import type { Area, IssueScope, IssueStatusFilter, LocalDate } from '@/api';
 
 /** The tabs of both roles. Staff and managers each have five of them. */
 export type TabParamList = {
   Today: undefined;
-  Issues: { scope?: 'mine' | 'all' } | undefined;
+  Issues: { scope?: IssueScope; status?: IssueStatusFilter } | undefined;
   Visitors: undefined;
   ServiceRequests: undefined;
   Settings: undefined;
@@ -25,7 +25,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TaskDetail: { taskId: string };
   PhotoViewer: { photoKey: string; title: string; caption: string };
-  RaiseIssue: { area?: Area } | undefined;
+  /** With `failedIssueId`, the form corrects that outbox item. */
+  RaiseIssue: { area?: Area; failedIssueId?: string } | undefined;
   IssueDetail: { issueId: string };
   AddVisitor: undefined;
   AddServiceRequest: undefined;

@@ -7,7 +7,7 @@ import { DiscardSheet } from '@/components/layout/DiscardSheet';
  * Asks before a screen with unsaved input is removed by its close button, Android back or the iOS
  * swipe. Render `discardSheet` in the screen, and call `allowLeave` before navigating after a save.
  */
-export function useDiscardGuard(isDirty: boolean) {
+export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeaveAllowedRef = useRef(false);
@@ -24,6 +24,7 @@ export function useDiscardGuard(isDirty: boolean) {
 
   function discardChanges() {
     setBlockedAction(null);
+    onDiscard?.();
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 

@@ -11,7 +11,13 @@ export {
   selectWaitingItems,
   type SyncState,
 } from './outboxSelectors';
-export { backoffSkipped, itemDiscarded, itemPhotoReplaced, itemRetried } from './outboxSlice';
+export {
+  backoffSkipped,
+  itemCorrected,
+  itemDiscarded,
+  itemPhotoReplaced,
+  itemRetried,
+} from './outboxSlice';
 export { selectRecord, selectRecordList, selectRecords } from './recordSelectors';
 export { uploadPhoto } from './uploadPhoto';
 export { RecordSyncLabel } from './RecordSyncLabel';

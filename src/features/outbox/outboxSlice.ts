@@ -107,6 +107,12 @@ export const outboxSlice = createSlice({
       item.isPhotoUploaded = false;
       requeueItem(state, item);
     },
+    /** Replaces a failed item with an edited copy. It keeps its position before its dependants. */
+    itemCorrected(state, { payload: correctedItem }: PayloadAction<OutboxItem>) {
+      const item = findItem(state, correctedItem.id);
+      if (!item || !hasFailed(item)) return;
+      requeueItem(state, Object.assign(item, correctedItem, { isPhotoUploaded: false }));
+    },
     /** Removes a failed item and its dependants. */
     itemDiscarded(state, { payload: id }: PayloadAction<string>) {
       const item = findItem(state, id);
@@ -130,6 +136,7 @@ export const {
   itemFailed,
   itemRetried,
   itemPhotoReplaced,
+  itemCorrected,
   itemDiscarded,
   backoffSkipped,
 } = outboxSlice.actions;
