@@ -14,7 +14,7 @@ interface DiscardItemSheetProps {
 }
 
 export function DiscardItemSheet({ item, visible, onClose }: DiscardItemSheetProps) {
-  const { t } = useTranslation(['sync', 'common']);
+  const { t } = useTranslation('sync');
   const dispatch = useAppDispatch();
   const count = useAppSelector((state) => getDependants(selectOutboxItems(state), item).length);
   const { title } = item;
@@ -34,7 +34,7 @@ export function DiscardItemSheet({ item, visible, onClose }: DiscardItemSheetPro
       body={
         count > 0 ? t('discard.bodyWithDependants', { title, count }) : t('discard.body', { title })
       }
-      confirmLabel={t('common:actions.discard')}
+      confirmLabel={t('discard.action')}
       cancelLabel={t('discard.keep')}
       onConfirm={discardItem}
     />

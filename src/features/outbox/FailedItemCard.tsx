@@ -75,7 +75,7 @@ export function FailedItemCard({ item, onDiscard }: FailedItemCardProps) {
           }
         />
         <Button
-          {...getLabels(t('common:actions.discard'))}
+          {...getLabels(t('discard.action'))}
           variant="danger"
           compact
           onPress={() => onDiscard(item)}
