@@ -6,7 +6,7 @@ import { useAppSelector } from '@/store';
 
 import { selectUnreadAlertCount } from './alertsApi';
 
-/** The header button that opens Alerts. startAlertDelivery keeps its count current. */
+/** The header button that opens Alerts. AlertDelivery keeps its count current. */
 export function AlertsBell() {
   const { t } = useTranslation('alerts');
   const navigation = useNavigation();
