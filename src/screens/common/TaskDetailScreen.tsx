@@ -1,3 +1,62 @@
-export function TaskDetailScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { Text } from '@/components/ui/Text';
+import { QueryFallback, SyncBanner, useRefresh } from '@/features/connection';
+import { TaskDetails, TaskFooter, useTask, useTaskActions } from '@/features/tasks';
+import type { RootScreenProps } from '@/navigation/routes';
+
+export function TaskDetailScreen({ navigation, route }: RootScreenProps<'TaskDetail'>) {
+  const { taskId } = route.params;
+  const { t } = useTranslation(['tasks', 'photos']);
+  const { task, query, nowMs, isOwn, isEditable } = useTask(taskId);
+  const { actions, isSavingPhoto, captureSheet } = useTaskActions();
+  const refreshProps = useRefresh(query);
+  const isBusy = isSavingPhoto(taskId);
+
+  return (
+    <Screen
+      title={t('detail.title')}
+      leading="back"
+      action={
+        <IconButton
+          variant="header"
+          icon="flag-line"
+          label={t('raiseIssue')}
+          onPress={() => navigation.navigate('RaiseIssue', { area: task?.area })}
+        />
+      }
+      banner={<SyncBanner query={query} />}
+      footer={
+        task && isEditable && <TaskFooter task={task} actions={actions} isSavingPhoto={isBusy} />
+      }
+    >
+      <ScrollBody {...refreshProps}>
+        {task ? (
+          <TaskDetails task={task} isOwn={isOwn} nowMs={nowMs} />
+        ) : (
+          <QueryFallback query={query} skeleton={<SkeletonList rowCount={3} />} />
+        )}
+        {task && isEditable && (
+          <Button
+            variant="text"
+            icon="image-line"
+            label={t('photos:chooseFromLibrary')}
+            disabled={isBusy}
+            onPress={() => actions.attachPhoto(task, 'library')}
+          />
+        )}
+        {isOwn && !isEditable && (
+          <Text color="muted" align="center">
+            {t('detail.readOnly')}
+          </Text>
+        )}
+      </ScrollBody>
+      {captureSheet}
+    </Screen>
+  );
 }

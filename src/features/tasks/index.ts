@@ -1,0 +1,12 @@
+export { ChecklistList } from './ChecklistList';
+export { ChecklistScreenFrame } from './ChecklistScreenFrame';
+export { NoTasksState } from './NoTasksState';
+export { getCompletionPercent } from './taskCounts';
+export { TaskDetails } from './TaskDetails';
+export { TaskFooter } from './TaskFooter';
+export { TaskStatusLine } from './TaskStatusLine';
+export { getPhotoCaption, getTaskStatusText } from './taskText';
+export { TodayDock } from './TodayDock';
+export { useChecklist } from './useChecklist';
+export { useTask } from './useTask';
+export { useTaskActions } from './useTaskActions';
