@@ -1,6 +1,8 @@
 import type { DeviceEvents } from './DeviceEvents';
 import type { PhotoPicker } from './PhotoPicker';
+import type { NotificationTray } from './NotificationTray';
 import type { PhotoStore } from './PhotoStore';
+import type { PushGateway } from './PushGateway';
 import type { TokenStore } from './TokenStore';
 
 export interface KeyValueStorage {
@@ -18,4 +20,6 @@ export interface Services {
   tokenStore: TokenStore;
   photoPicker: PhotoPicker;
   photoStore: PhotoStore;
+  pushGateway: PushGateway;
+  notificationTray: NotificationTray;
 }

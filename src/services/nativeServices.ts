@@ -3,7 +3,9 @@ import { Image } from 'expo-image';
 
 import { nativeDeviceEvents } from './nativeDeviceEvents';
 import { nativePhotoPicker } from './nativePhotoPicker';
+import { nativeNotificationTray } from './nativeNotificationTray';
 import { nativePhotoStore } from './nativePhotoStore';
+import { nativePushGateway } from './nativePushGateway';
 import { nativeTokenStore } from './nativeTokenStore';
 import type { Services } from './Services';
 
@@ -17,4 +19,6 @@ export const nativeServices: Services = {
   tokenStore: nativeTokenStore,
   photoPicker: nativePhotoPicker,
   photoStore: nativePhotoStore,
+  pushGateway: nativePushGateway,
+  notificationTray: nativeNotificationTray,
 };

@@ -59,6 +59,7 @@ export function createPersistence(storage: KeyValueStorage, dispatch: (action: A
       version: 1,
       whitelist: ['clockSkewMs'],
     }),
+    shownAlerts: persist(sliceReducers.shownAlerts, { key: 'shownAlerts', version: 1 }),
     centres: persist(sliceReducers.centres, { key: 'centres', version: 1 }),
     acknowledgements: persist(sliceReducers.acknowledgements, {
       key: 'acknowledgements',

@@ -1,6 +1,7 @@
 import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit';
 
 import { api } from '@/api';
+import { shownAlertsSlice } from '@/features/alerts/shownAlertsSlice';
 import { centresSlice } from '@/features/centres/centresSlice';
 import { connectionSlice } from '@/features/connection/connectionSlice';
 import { draftsSlice } from '@/features/drafts/draftsSlice';
@@ -25,6 +26,7 @@ export const sliceReducers = {
   preferences: preferencesSlice.reducer,
   savedQueries: savedQueriesSlice.reducer,
   session: sessionSlice.reducer,
+  shownAlerts: shownAlertsSlice.reducer,
   storage: storageSlice.reducer,
 };
 

@@ -1,3 +1,5 @@
+import { FakePushGateway } from '../../dev/FakePushGateway';
+
 function createFakeStorage() {
   const values = new Map();
   return {
@@ -65,7 +67,10 @@ function createFakeDeviceEvents() {
 }
 
 export function createFakeServices(network) {
+  const pushGateway = new FakePushGateway();
   return {
+    pushGateway,
+    notificationTray: pushGateway,
     fetch: network.fetch,
     clearImageCache: jest.fn(async () => undefined),
     deviceEvents: createFakeDeviceEvents(),
