@@ -9,7 +9,7 @@ export type TabParamList = {
   Today: undefined;
   Issues: { scope?: IssueScope; status?: IssueStatusFilter } | undefined;
   Visitors: undefined;
-  ServiceRequests: undefined;
+  ServiceRequests: { requestId?: string } | undefined;
   Settings: undefined;
   Dashboard: undefined;
   Team: { date?: LocalDate } | undefined;
@@ -37,7 +37,7 @@ export type RootStackParamList = {
 
   // Staff have these three as tabs. Managers open them from More.
   Visitors: undefined;
-  ServiceRequests: undefined;
+  ServiceRequests: { requestId?: string } | undefined;
   Settings: undefined;
 
   EmployeeDetail: { userId: string; displayName: string; date?: LocalDate };
