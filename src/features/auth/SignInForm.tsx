@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
-import { getErrorMessage, type LoginInput, type RequestError } from '@/api';
+import { getErrorMessage, type LoginInput } from '@/api';
 import { FormError } from '@/components/form/FormError';
 import { FormTextField } from '@/components/form/FormTextField';
+import { useFormSubmit } from '@/components/form/useFormSubmit';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
@@ -25,22 +24,17 @@ export function SignInForm({ onForgotPassword }: { onForgotPassword: (login: Log
   const [lastEmail = ''] = useAppSelector(selectRecentEmails);
   const signOutReason = useAppSelector(selectSignOutReason);
   const isSessionExpired = signOutReason === 'unauthenticated';
-  const [error, setError] = useState<RequestError>();
-  const { control, formState, getValues, handleSubmit, setFocus, setValue } = useForm<LoginInput>({
+  const form = useForm<LoginInput>({
     defaultValues: { organisationCode, email: isSessionExpired ? lastEmail : '', password: '' },
   });
+  const { control, getValues, setFocus, setValue } = form;
   const email = useWatch({ control, name: 'email' });
 
-  const submit = handleSubmit(async (values) => {
-    Keyboard.dismiss();
-    setError(undefined);
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (values) => {
     dispatch(signOutReasonDismissed());
-    setError((await dispatch(signIn(values))).error);
+    const { error } = await dispatch(signIn(values));
+    return error ? getErrorMessage(error) : null;
   });
-
-  function submitOnce() {
-    if (!formState.isSubmitting) void submit();
-  }
 
   function selectEmail(recentEmail: string) {
     setValue('email', recentEmail, { shouldValidate: true });
@@ -51,7 +45,7 @@ export function SignInForm({ onForgotPassword }: { onForgotPassword: (login: Log
     setValue('organisationCode', login.organisationCode);
     setValue('email', login.email);
     setValue('password', login.password);
-    submitOnce();
+    submit();
   }
 
   function openForgotPassword() {
@@ -92,15 +86,15 @@ export function SignInForm({ onForgotPassword }: { onForgotPassword: (login: Log
           password
           autoComplete="current-password"
           returnKeyType="go"
-          onSubmitEditing={submitOnce}
+          onSubmitEditing={submit}
         />
-        <FormError message={error && getErrorMessage(error)} />
+        <FormError message={errorMessage} />
         <Row justify="flex-end">
           <Button variant="text" compact label={t('signIn.forgot')} onPress={openForgotPassword} />
         </Row>
-        <Button label={t('signIn.submit')} loading={formState.isSubmitting} onPress={submitOnce} />
+        <Button label={t('signIn.submit')} loading={isSubmitting} onPress={submit} />
       </Stack>
-      <TestLoginButtons disabled={formState.isSubmitting} onSelect={submitLogin} />
+      <TestLoginButtons disabled={isSubmitting} onSelect={submitLogin} />
     </Stack>
   );
 }

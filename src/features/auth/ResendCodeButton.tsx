@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getWriteErrorMessage, useRequestPasswordResetMutation } from '@/api';
+import { Button } from '@/components/ui/Button';
+import { showToast } from '@/components/ui/showToast';
+import { useNow } from '@/features/connection';
+
+import type { Login } from './loginFieldProps';
+
+/** A new code replaces the previous one, whose email may still be in transit. */
+const cooldownSeconds = 30;
+
+/** Mounts when a code has just been requested. */
+export function ResendCodeButton({ login }: { login: Login }) {
+  const { t } = useTranslation('auth');
+  const [requestReset, { isLoading }] = useRequestPasswordResetMutation();
+  const nowMs = useNow(1000);
+  const [requestedAtMs, setRequestedAtMs] = useState(nowMs);
+  const remainingSeconds = Math.ceil(cooldownSeconds - (nowMs - requestedAtMs) / 1000);
+
+  async function resendCode() {
+    const { error } = await requestReset({ passwordResetInput: login });
+    if (error) return showToast('error', getWriteErrorMessage(error));
+    setRequestedAtMs(nowMs);
+    showToast('success', t('reset.resent'));
+  }
+
+  return (
+    <Button
+      variant="text"
+      compact
+      label={remainingSeconds > 0 ? t('reset.resendIn', { remainingSeconds }) : t('reset.resend')}
+      disabled={remainingSeconds > 0}
+      loading={isLoading}
+      onPress={() => void resendCode()}
+    />
+  );
+}
