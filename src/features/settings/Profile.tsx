@@ -18,7 +18,12 @@ export function Profile({ user, compact }: { user: User; compact: boolean }) {
 
   const details = (
     <Stack gap="none" fill={!isCentred}>
-      <Text role="heading" variant={isCentred ? 'title' : 'heading'} align={align} numberOfLines={2}>
+      <Text
+        role="heading"
+        variant={isCentred ? 'title' : 'heading'}
+        align={align}
+        numberOfLines={2}
+      >
         {user.displayName}
       </Text>
       <Text color="headerMuted" align={align} numberOfLines={isCentred ? 2 : 1}>
