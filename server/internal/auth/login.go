@@ -62,6 +62,11 @@ func (n loginName) findUser(db *gorm.DB) (model.User, error) {
 	return user, nil
 }
 
+// FindUser returns the user who signs in with organisationCode and email, or the zero User.
+func FindUser(db *gorm.DB, organisationCode, email string) (model.User, error) {
+	return newLoginName(organisationCode, email).findUser(db)
+}
+
 // Login starts a session. A wrong organisation code, email and password all get the same reply.
 func (s *Service) Login(ctx context.Context, credentials api.LoginInput) (api.Session, error) {
 	db := s.DB.WithContext(ctx)
