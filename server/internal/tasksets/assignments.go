@@ -90,6 +90,11 @@ func MoveAssignments(tx *gorm.DB, userID, centreID uuid.UUID) error {
 	return nil
 }
 
+// EndUserAssignments ends a person's personal assignments, under the same conditions as MoveAssignments.
+func EndUserAssignments(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
+	return endAssignments(tx, gorm.Expr("user_id = ?", userID), now)
+}
+
 func endAssignments(tx *gorm.DB, condition clause.Expr, now time.Time) error {
 	if err := tx.Exec("UPDATE assignments SET ended_at = ? WHERE ended_at IS NULL AND ?", now, condition).Error; err != nil {
 		return fmt.Errorf("end assignments: %w", err)
