@@ -2,6 +2,7 @@
 package reports
 
 import (
+	"sync/atomic"
 	"time"
 
 	"gorm.io/gorm"
@@ -14,4 +15,6 @@ type Service struct {
 	DB     *gorm.DB
 	Now    func() time.Time
 	Events *eventstream.Broker
+
+	activeExportCount atomic.Int64
 }
