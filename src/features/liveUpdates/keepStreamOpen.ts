@@ -63,7 +63,10 @@ export function keepStreamOpen({ store, apiClient, signal }: StoreContext): void
         // Events are not replayed, so anything loaded before the stream opened may be stale.
         invalidate(eventTypes);
       },
-      onEvent: ({ type }) => invalidate([type]),
+      onEvent({ type }) {
+        // A newer server can send a type that this version does not know.
+        if (eventTypes.includes(type)) invalidate([type]);
+      },
     });
     if (signal.aborted) return;
 
