@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 
 import { SheetProvider } from '@/components/layout/SheetProvider';
+import { AlertDelivery } from '@/features/alerts/AlertDelivery';
 import { selectUser } from '@/features/session';
 import { useAppSelector } from '@/store';
 import { colors } from '@/theme';
@@ -29,7 +30,10 @@ export function RootNavigator() {
         ) : user.mustChangePassword ? (
           <SetPasswordStack />
         ) : (
-          <MainStack role={user.role} />
+          <>
+            <MainStack role={user.role} />
+            <AlertDelivery />
+          </>
         )}
       </SheetProvider>
     </NavigationContainer>

@@ -5,6 +5,7 @@ import { api } from '@/api';
 import { createApiClient } from '@/api/apiClient';
 import { recordClockSample, recordReachability } from '@/features/connection/connectionSlice';
 import { startConnectionMonitor } from '@/features/connection/startConnectionMonitor';
+import { startLiveUpdates } from '@/features/liveUpdates/startLiveUpdates';
 import { startOutboxSender } from '@/features/outbox/startOutboxSender';
 import { startPhotoCleanup } from '@/features/outbox/startPhotoCleanup';
 import { startLanguageSync } from '@/features/preferences/startLanguageSync';
@@ -27,6 +28,7 @@ const backgroundProcesses: ((context: StoreContext) => void)[] = [
   startLanguageSync,
   startQueryCache,
   startConnectionMonitor,
+  startLiveUpdates,
   startOutboxSender,
   startPhotoCleanup,
   startStorageRetry,

@@ -7,6 +7,7 @@ import { createAppRuntime } from '@/store/createAppRuntime';
 
 import { buildUser, testNow } from './factories';
 import { createFakeAccounts } from './fakeAccounts';
+import { createFakeEvents } from './fakeEvents';
 import { createFakeNetwork, testBaseUrl } from './fakeNetwork';
 import { createFakeServices } from './fakeServices';
 
@@ -53,6 +54,7 @@ export function createTestApp({
   jest.useFakeTimers({ now: new Date(now), doNotFake: ['nextTick', 'queueMicrotask'] });
   const network = createFakeNetwork();
   const accounts = createFakeAccounts(network);
+  const events = createFakeEvents(network);
   network.on('POST /media', ({ body }) => ({ photoKey: body.clientId }));
   Object.entries(routes).forEach(([route, handler]) => network.on(route, handler));
   let controller;
@@ -60,6 +62,7 @@ export function createTestApp({
   const app = {
     network,
     accounts,
+    events,
     services: { ...createFakeServices(network), ...services },
     runtime: undefined,
     get store() {
