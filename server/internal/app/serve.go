@@ -42,7 +42,12 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		<-groupContext.Done()
 		shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 		defer cancel()
-		return server.Shutdown(shutdownContext)
+		err := server.Shutdown(shutdownContext)
+		// The last requests queued events after the broker stopped. Other instances still need them.
+		if flushErr := a.Services.Events.Flush(shutdownContext); flushErr != nil {
+			a.Services.Logger.Warn("send events at shutdown", "error", flushErr)
+		}
+		return err
 	})
 	return group.Wait()
 }
