@@ -39,6 +39,10 @@ func loadTargets(tx *gorm.DB, actor access.Actor, body api.AssignmentInput, now 
 			return targets, err
 		}
 	}
+	// queryCurrentAssignments reads the stored days, which a new centre does not have yet.
+	if _, err := calendar.EnsureUpcomingDaysOfCentres(tx, centres, now); err != nil {
+		return targets, err
+	}
 	targets.currentDays, err = calendar.GetDaysAt(tx, centres, now)
 	return targets, err
 }
