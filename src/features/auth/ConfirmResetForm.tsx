@@ -46,6 +46,14 @@ export function ConfirmResetForm({ login, onChangeLogin }: ConfirmResetFormProps
   const form = useForm({ defaultValues: { code: '', ...emptyNewPassword } });
   const { discardSheet, allowLeave } = useDiscardGuard(form.formState.isDirty);
 
+  /** The code is used up by now, so a failure leads back to Sign in. */
+  async function signInWith(password: string) {
+    allowLeave();
+    const { error } = await dispatch(signIn({ ...login, password }));
+    showToast('success', t(error ? 'reset.doneSignIn' : 'changePassword.done'));
+    if (error && navigation.isFocused()) navigation.goBack();
+  }
+
   const submission = useFormSubmit(form, async ({ code, newPassword }) => {
     const { error } = await confirmReset({
       passwordResetConfirmationInput: { ...login, code: parseCode(code), newPassword },
@@ -58,14 +66,6 @@ export function ConfirmResetForm({ login, onChangeLogin }: ConfirmResetFormProps
     await signInWith(newPassword);
     return null;
   });
-
-  /** The code is used up by now, so a failure leads back to Sign in. */
-  async function signInWith(password: string) {
-    allowLeave();
-    const { error } = await dispatch(signIn({ ...login, password }));
-    showToast('success', t(error ? 'reset.doneSignIn' : 'changePassword.done'));
-    if (error && navigation.isFocused()) navigation.goBack();
-  }
 
   return (
     <Screen
