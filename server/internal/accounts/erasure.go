@@ -16,6 +16,7 @@ import (
 	"walkround/server/internal/media"
 	"walkround/server/internal/model"
 	"walkround/server/internal/tasks"
+	"walkround/server/internal/tasksets"
 )
 
 const deletedUserName = "Deleted user"
@@ -76,6 +77,9 @@ func (s *Service) eraseUser(tx *gorm.DB, actor access.Actor, userID uuid.UUID) (
 		return nil, err
 	}
 	if err := media.MarkUserPhotosDeleted(tx, userID, s.Now()); err != nil {
+		return nil, err
+	}
+	if err := tasksets.EndUserAssignments(tx, userID, s.Now()); err != nil {
 		return nil, err
 	}
 	return tasks.ResyncUsers(tx, actor.OrganisationID, []uuid.UUID{userID}, s.Now())
