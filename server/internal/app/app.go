@@ -60,7 +60,7 @@ func New(dependencies Dependencies) (*App, error) {
 	// Clients compare timestamps at millisecond precision.
 	now := func() time.Time { return dependencies.Now().Truncate(time.Millisecond) }
 	events := eventstream.NewBroker(dependencies.Redis, logger)
-	queue := jobqueue.New(dependencies.Redis, dependencies.Mailer != nil)
+	queue := jobqueue.New(dependencies.Redis, logger, dependencies.Mailer != nil)
 
 	services := &httpapi.Handlers{
 		DB:       db,

@@ -45,11 +45,11 @@ type Queue struct {
 }
 
 // New returns a queue on redisClient. Without isMailEnabled it enqueues no mail.
-func New(redisClient *redis.Client, isMailEnabled bool) *Queue {
+func New(redisClient *redis.Client, logger *slog.Logger, isMailEnabled bool) *Queue {
 	return &Queue{
 		client:        asynq.NewClientFromRedisClient(redisClient),
 		inspector:     asynq.NewInspectorFromRedisClient(redisClient),
-		logger:        slog.Default(),
+		logger:        logger,
 		isMailEnabled: isMailEnabled,
 	}
 }
