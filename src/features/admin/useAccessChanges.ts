@@ -1,7 +1,13 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createClientId, getWriteErrorMessage, type User, useUpdateUserMutation } from '@/api';
+import {
+  createClientId,
+  getWriteErrorMessage,
+  isRequestError,
+  type User,
+  useUpdateUserMutation,
+} from '@/api';
 import { showToast } from '@/components/ui/showToast';
 import { useAppDispatch } from '@/store';
 
@@ -31,7 +37,8 @@ export function useAccessChanges() {
     if (updatedUser) {
       dispatch(cacheUser(updatedUser));
     } else {
-      const reason = getWriteErrorMessage(error);
+      const hasInactiveCentre = isRequestError(error) && error.fields?.centreIds === 'invalid';
+      const reason = hasInactiveCentre ? t('people.centreInactive') : getWriteErrorMessage(error);
       showToast('error', t('people.accessUnchanged', { name: user.displayName, reason }));
     }
     setPendingChanges((changes) => changes.filter((otherChange) => otherChange !== change));

@@ -120,6 +120,17 @@ describe('people', () => {
     expect(screen.getByText(/wasn't changed. This needs a connection/)).toBeOnTheScreen();
   });
 
+  it('explains why staff of an inactive centre cannot be enabled', async () => {
+    await renderAdmin({
+      'GET /admin/users': buildPage([{ ...asha, active: false }]),
+      [updateRoute]: replyError(422, 'invalid_input', { centreIds: 'invalid' }),
+    });
+
+    await pressAccessSwitch('Asha Nair');
+
+    expect(screen.getByText(/Move them to an active centre first/)).toBeOnTheScreen();
+  });
+
   it('explains why the last admin keeps access', async () => {
     await renderAdmin({ [updateRoute]: replyError(409, 'last_admin') });
 

@@ -123,7 +123,7 @@ describe('invite', () => {
   });
 
   it('repeats the clientId after a lost reply', async () => {
-    const app = await invitePerson({ routes: { [inviteRoute]: replyLost() } });
+    const app = await invitePerson({ routes: { [inviteRoute]: replyLost } });
 
     await pressControl('Create login');
 

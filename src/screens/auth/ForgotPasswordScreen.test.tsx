@@ -88,7 +88,7 @@ it('keeps the new password when the code is wrong', async () => {
 });
 
 it('returns to Sign in when the password changed but signing in failed', async () => {
-  await requestCode({ 'POST /auth/login': replyLost() });
+  await requestCode({ 'POST /auth/login': replyLost });
 
   await submitCode('123456');
 
