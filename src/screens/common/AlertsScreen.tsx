@@ -74,7 +74,11 @@ export function AlertsScreen() {
         renderItem={renderItem}
         empty={
           <QueryFallback query={query}>
-            <EmptyState icon="notification-3-line" title={t('empty.title')} body={t('empty.body')} />
+            <EmptyState
+              icon="notification-3-line"
+              title={t('empty.title')}
+              body={t('empty.body')}
+            />
           </QueryFallback>
         }
         onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
