@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { createTabIcon } from '@/components/layout/createTabIcon';
+import { useOpenRequestCount } from '@/features/serviceRequests/useServiceRequestList';
 import { IssuesScreen } from '@/screens/common/IssuesScreen';
 import { ServiceRequestsScreen } from '@/screens/common/ServiceRequestsScreen';
 import { SettingsScreen } from '@/screens/common/SettingsScreen';
@@ -10,7 +11,8 @@ import { TodayScreen } from '@/screens/staff/TodayScreen';
 import { renderTabBar, screenOptions, Tabs } from './navigators';
 
 export function StaffTabs() {
-  const { t } = useTranslation('navigation');
+  const { t } = useTranslation(['navigation', 'serviceRequests']);
+  const openRequestCount = useOpenRequestCount();
 
   return (
     <Tabs.Navigator screenOptions={screenOptions} tabBar={renderTabBar}>
@@ -43,6 +45,11 @@ export function StaffTabs() {
         component={ServiceRequestsScreen}
         options={{
           title: t('requests'),
+          tabBarBadge: openRequestCount,
+          tabBarAccessibilityLabel:
+            openRequestCount > 0
+              ? t('serviceRequests:openTab', { title: t('requests'), count: openRequestCount })
+              : undefined,
           tabBarIcon: createTabIcon('service-line', 'service-fill'),
         }}
       />
