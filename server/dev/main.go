@@ -20,6 +20,7 @@ import (
 	"github.com/redis/go-redis/v9"
 	"golang.org/x/crypto/bcrypt"
 
+	"walkround/server/dev/demo"
 	"walkround/server/internal/app"
 )
 
@@ -86,6 +87,15 @@ func runServer(ctx context.Context, settings options) error {
 		Now:          time.Now,
 		Logger:       slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Middleware:   []gin.HandlerFunc{newPreviewCORS()},
+	}
+	if !settings.isEmpty {
+		logins, err := demo.ReadLogins(settings.accountsPath)
+		if err != nil {
+			return err
+		}
+		if err := demo.Seed(ctx, dependencies, logins); err != nil {
+			return err
+		}
 	}
 	instance, err := app.New(dependencies)
 	if err != nil {

@@ -38,6 +38,8 @@ type Server struct {
 	T   testing.TB
 	App *app.App
 	URL string
+	// Dependencies are the values that App was built from.
+	Dependencies app.Dependencies
 }
 
 // Backend is the state that instances share.
@@ -87,7 +89,7 @@ func NewServer(t testing.TB) *Server {
 func (b *Backend) StartInstance(t testing.TB) *Server {
 	t.Helper()
 	redisClient := redis.NewClient(&redis.Options{Addr: b.Redis.Addr()})
-	instance, err := app.New(app.Dependencies{
+	dependencies := app.Dependencies{
 		DB:    b.DB.Session(&gorm.Session{Logger: &b.statements}),
 		Redis: redisClient,
 		ObjectStore: objectstore.New(objectstore.Config{
@@ -98,7 +100,8 @@ func (b *Backend) StartInstance(t testing.TB) *Server {
 		PasswordCost: bcrypt.MinCost,
 		Now:          b.Clock.Now,
 		Logger:       slog.New(slog.NewJSONHandler(&b.Logs, nil)),
-	})
+	}
+	instance, err := app.New(dependencies)
 	require.NoError(t, err)
 
 	var broker sync.WaitGroup
@@ -109,7 +112,7 @@ func (b *Backend) StartInstance(t testing.TB) *Server {
 		httpServer.Close()
 		require.NoError(t, redisClient.Close())
 	})
-	return &Server{Backend: b, T: t, App: instance, URL: httpServer.URL}
+	return &Server{Backend: b, T: t, App: instance, URL: httpServer.URL, Dependencies: dependencies}
 }
 
 // CountStatements returns the number of SQL statements that the instances run during action.
