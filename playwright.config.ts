@@ -50,7 +50,7 @@ export default defineConfig({
       timeout: 600_000,
     },
     {
-      command: `expo export --platform web --output-dir dist dev && exec expo serve dev --port ${appPort}`,
+      command: `expo export --platform web --output-dir dist dev && exec expo serve dev/dist --port ${appPort}`,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       url: appUrl,
       timeout: 600_000,
