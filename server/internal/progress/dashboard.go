@@ -108,8 +108,8 @@ func listAreas(db *gorm.DB, centre api.CentreProgress) ([]api.AreaProgress, erro
 	areas := []api.AreaProgress{}
 	err := db.Raw(`
 		SELECT area, count(completed_at) AS done_count, count(*) AS total_count
-		FROM daily_tasks
-		WHERE centre_id = ? AND date = ? AND (completed_at IS NOT NULL OR (NOT excused AND removed_at IS NULL))
+		FROM daily_tasks task
+		WHERE centre_id = ? AND date = ? AND `+tasks.CountedCondition+`
 		GROUP BY area
 		ORDER BY array_position(ARRAY['washrooms', 'pantry', 'common_areas', 'soft_services'], CAST(area AS text))`,
 		centre.ID, centre.Date).Scan(&areas).Error

@@ -86,12 +86,12 @@ func matchName(search *string) clause.Expr {
 	return condition
 }
 
-// selectWorkedRows returns a query for the daily_progress rows in view that hold at least one task.
+// selectWorkedRows returns a query for the daily_progress rows in view. Each holds at least one task.
 func selectWorkedRows(view view) clause.Expr {
 	return gorm.Expr(`
 		SELECT user_id, centre_id, date, done_count, total_count
 		FROM ? JOIN daily_progress USING (centre_id, date)
-		WHERE date <= day.today AND total_count > 0`, view.buildDayTable())
+		WHERE date <= day.today`, view.buildDayTable())
 }
 
 // selectEmployeeTotals returns a query with one row for each person in view. Someone who moved during the

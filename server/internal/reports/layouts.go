@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"walkround/server/api"
+	"walkround/server/internal/tasks"
 )
 
 // layout defines the CSV file of one record type.
@@ -57,7 +58,7 @@ var layoutsByRecordType = map[api.RecordType]layout{
 			{"Photo source", formatEnum("photo.source")},
 			{"Removed", "task.removed_at IS NOT NULL"},
 			{"Away", "task.excused"},
-			{"Counted in totals", "task.completed_at IS NOT NULL OR (NOT task.excused AND task.removed_at IS NULL)"},
+			{"Counted in totals", tasks.CountedCondition},
 		},
 		timezoneExpression: "day.timezone",
 		order:              "centre.name, employee.display_name, task.user_id, task.sort_order, task.id",
