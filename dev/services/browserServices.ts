@@ -1,6 +1,7 @@
 import type { Services } from '@/services';
 import { nativeServices } from '@/services/nativeServices';
 
+import { browserFileSharer } from './browserFileSharer';
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { FakePushGateway } from '../FakePushGateway';
 import { createBrowserPhotoStore } from './browserPhotoStore';
@@ -13,6 +14,7 @@ export function createBrowserServices(): Services {
     ...nativeServices,
     pushGateway,
     notificationTray: pushGateway,
+    fileSharer: browserFileSharer,
     tokenStore: browserTokenStore,
     photoPicker: browserPhotoPicker,
     photoStore: createBrowserPhotoStore(),

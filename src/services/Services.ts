@@ -1,4 +1,5 @@
 import type { DeviceEvents } from './DeviceEvents';
+import type { FileSharer } from './FileSharer';
 import type { PhotoPicker } from './PhotoPicker';
 import type { NotificationTray } from './NotificationTray';
 import type { PhotoStore } from './PhotoStore';
@@ -16,6 +17,7 @@ export interface Services {
   fetch(url: string, init: RequestInit): Promise<Response>;
   clearImageCache(): Promise<void>;
   deviceEvents: DeviceEvents;
+  fileSharer: FileSharer;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
   photoPicker: PhotoPicker;

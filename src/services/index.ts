@@ -1,4 +1,5 @@
 export type { DeviceEvents } from './DeviceEvents';
+export type { FileSharer, ShareableFile } from './FileSharer';
 export type { PhotoPicker } from './PhotoPicker';
 export type { NotificationTray } from './NotificationTray';
 export type { LocalPhoto, PhotoStore, StoredPhoto } from './PhotoStore';

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 
 import { nativeDeviceEvents } from './nativeDeviceEvents';
+import { nativeFileSharer } from './nativeFileSharer';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeNotificationTray } from './nativeNotificationTray';
 import { nativePhotoStore } from './nativePhotoStore';
@@ -15,6 +16,7 @@ export const nativeServices: Services = {
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
   deviceEvents: nativeDeviceEvents,
+  fileSharer: nativeFileSharer,
   storage: AsyncStorage,
   tokenStore: nativeTokenStore,
   photoPicker: nativePhotoPicker,

@@ -9,6 +9,7 @@ import { startLiveUpdates } from '@/features/liveUpdates/startLiveUpdates';
 import { startOutboxSender } from '@/features/outbox/startOutboxSender';
 import { startPhotoCleanup } from '@/features/outbox/startPhotoCleanup';
 import { startLanguageSync } from '@/features/preferences/startLanguageSync';
+import { startExportCleanup } from '@/features/reports/startExportCleanup';
 import {
   passwordChangeRequired,
   selectUserId,
@@ -31,6 +32,7 @@ const backgroundProcesses: ((context: StoreContext) => void)[] = [
   startLiveUpdates,
   startOutboxSender,
   startPhotoCleanup,
+  startExportCleanup,
   startStorageRetry,
 ];
 

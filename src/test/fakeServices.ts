@@ -44,6 +44,24 @@ function createFakePhotoPicker() {
   };
 }
 
+function createFakeFileSharer() {
+  const files = [];
+  return {
+    files,
+    createCsvFile: jest.fn((name) => {
+      const file = {
+        name,
+        append: jest.fn(),
+        share: jest.fn(async () => undefined),
+        discard: jest.fn(),
+      };
+      files.push(file);
+      return file;
+    }),
+    discardAll: jest.fn(),
+  };
+}
+
 function createEmitter() {
   const listeners = new Set();
   return {
@@ -74,6 +92,7 @@ export function createFakeServices(network) {
     fetch: network.fetch,
     clearImageCache: jest.fn(async () => undefined),
     deviceEvents: createFakeDeviceEvents(),
+    fileSharer: createFakeFileSharer(),
     storage: createFakeStorage(),
     tokenStore: createFakeTokenStore(),
     photoPicker: createFakePhotoPicker(),

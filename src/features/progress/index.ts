@@ -1,0 +1,4 @@
+export { BarRow } from './BarRow';
+export { ChartHeading } from './ChartHeading';
+export { getCompletionTone } from './completionTone';
+export { useCurrentDates } from './useCurrentDates';

@@ -1,0 +1,123 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { advanceTime, buildManager } from '@/test';
+import { createCsvStream } from '@/test/createCsvStream';
+import { buildReportSummary } from '@/test/progressFactories';
+import { renderScreen } from '@/test/renderScreen';
+
+import { ReportsScreen } from './ReportsScreen';
+
+const renderReports = (overrides = {}) =>
+  renderScreen(ReportsScreen, {
+    user: buildManager(),
+    screens: { Tabs: () => null },
+    routes: { 'GET /reports/summary': ({ query }) => buildReportSummary(query, overrides) },
+  });
+
+const pressRole = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+const getLastQuery = (app) => app.network.getRequests('GET /reports/summary').at(-1).query;
+
+async function startTaskExport(app, rowCount) {
+  const stream = createCsvStream(rowCount);
+  app.network.once('GET /reports/export', stream.reply);
+  await pressRole('button', 'Export as CSV');
+  await pressRole('button', 'Tasks');
+  return stream;
+}
+
+it('summarises the last 7 days', async () => {
+  const missedTask = {
+    templateId: 't',
+    title: 'Mop',
+    area: 'pantry',
+    missedCount: 31,
+    totalCount: 112,
+  };
+  const app = await renderReports({ medianResolutionMinutes: 210, mostMissedTasks: [missedTask] });
+
+  expect(await screen.findByText('3.5 h')).toBeVisible();
+  expect(screen.getByText('Missed 31 of 112 times')).toBeVisible();
+  expect(getLastQuery(app)).toEqual({ startDate: '2027-01-05', endDate: '2027-01-11' });
+});
+
+it('opens Team for a pressed day', async () => {
+  const app = await renderReports();
+
+  await pressRole('button', 'Fri 8 Jan, 90%');
+
+  expect(app.navigation.getCurrentRoute()).toMatchObject({
+    name: 'Tabs',
+    params: { screen: 'Team', params: { date: '2027-01-08' } },
+  });
+});
+
+it('pages through 30 days by week', async () => {
+  const app = await renderReports();
+  await pressRole('button', 'Dates, Last 7 days');
+  await pressRole('radio', 'Last 30 days');
+
+  await pressRole('button', 'Previous week');
+
+  expect(getLastQuery(app).startDate).toBe('2026-12-13');
+  expect(screen.getByText('29 Dec to 4 Jan')).toBeVisible();
+});
+
+it('requests a custom range', async () => {
+  const app = await renderReports();
+  await pressRole('button', 'Dates, Last 7 days');
+  await pressRole('radio', 'Choose dates');
+
+  await pressRole('button', 'Monday 4 January 2027');
+  await pressRole('button', 'Wednesday 6 January 2027');
+  await pressRole('button', 'Done');
+
+  expect(getLastQuery(app)).toEqual({ startDate: '2027-01-04', endDate: '2027-01-06' });
+});
+
+it('explains a range with no tasks', async () => {
+  await renderReports({ doneCount: 0, totalCount: 0, completionPercent: null });
+
+  expect(await screen.findByText('No tasks on these dates')).toBeVisible();
+});
+
+it('shows the progress of an export', async () => {
+  const stream = await startTaskExport(await renderReports(), 1200);
+
+  stream.write('Task\r\nMop\r\nDust\r\n');
+
+  expect(await screen.findByText('2 of 1,200 rows')).toBeVisible();
+});
+
+it('reports an export that fails midway, and retries it', async () => {
+  const app = await renderReports();
+  (await startTaskExport(app, 1)).fail();
+  const retryStream = createCsvStream(1);
+  app.network.once('GET /reports/export', retryStream.reply);
+
+  await pressRole('button', /^The export stopped before the end/);
+  retryStream.write('Task\r\nMop\r\n');
+  retryStream.close();
+  await advanceTime();
+
+  expect(app.services.fileSharer.files.map(({ share }) => share.mock.calls.length)).toEqual([0, 1]);
+});
+
+it('deletes the file and shows no failure when an export is cancelled', async () => {
+  const app = await renderReports();
+  await startTaskExport(app, 5);
+
+  await pressRole('button', 'Cancel');
+  await advanceTime();
+
+  expect(app.services.fileSharer.files[0].discard).toHaveBeenCalled();
+  expect(screen.queryByText(/^The export stopped/)).toBeNull();
+});
+
+it('says that exporting needs a connection', async () => {
+  const app = await renderReports();
+  await app.setOnline(false);
+
+  await startTaskExport(app, 1);
+
+  expect(await screen.findByText('Exporting needs a connection.')).toBeVisible();
+});
