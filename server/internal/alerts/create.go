@@ -13,7 +13,8 @@ import (
 	"walkround/server/internal/model"
 )
 
-// The column names of the record set are the field names of model.Alert.
+// The column names of the record set are the field names of model.Alert. The lock waits for a
+// deletion of the user that is in progress, and then checks deleted_at again.
 const insertAlertsSQL = `
 	INSERT INTO alerts (id, user_id, type, target_type, target_id, centre_id, issue_event_id,
 	                    date, done_count, total_count, created_at, read)
@@ -23,6 +24,7 @@ const insertAlertsSQL = `
 	    "IssueEventID" uuid, "Date" date, "DoneCount" integer, "TotalCount" integer, "CreatedAt" timestamptz)
 	JOIN users u ON u.id = a."UserID" AND u.deleted_at IS NULL
 	ORDER BY u.id
+	FOR KEY SHARE OF u
 	ON CONFLICT DO NOTHING
 	RETURNING user_id`
 
