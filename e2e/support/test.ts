@@ -25,10 +25,10 @@ export const test = base.extend<Fixtures>({
 
   team: async ({ hasLongNames }, provide) => provide(await Team.create(hasLongNames)),
 
-  openPhone: async ({ browser, locale = 'en' }, provide) => {
+  openPhone: async ({ browser, locale }, provide) => {
     const phones: Phone[] = [];
     await provide(async (account) => {
-      const phone = await Phone.open(await browser.newPage(), locale);
+      const phone = await Phone.open(await browser.newPage(), locale ?? 'en');
       phones.push(phone);
       if (account) await phone.signIn(account.credentials);
       return phone;
