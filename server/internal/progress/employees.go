@@ -31,12 +31,12 @@ type employeeRow struct {
 
 // ListEmployees returns a page of the active staff in view, and of anyone else who had tasks there on the date.
 func (s *Service) ListEmployees(ctx context.Context, actor access.Actor, params api.ListEmployeesParams) (api.EmployeeList, error) {
-	db := s.DB.WithContext(ctx)
-	view, err := resolveView(db, actor, params.CentreID, params.Date, s.Now())
+	page, err := paging.Parse[employeeKey](params.Cursor, params.Limit)
 	if err != nil {
 		return api.EmployeeList{}, err
 	}
-	page, err := paging.Parse[employeeKey](params.Cursor, params.Limit)
+	db := s.DB.WithContext(ctx)
+	view, err := resolveView(db, actor, params.CentreID, params.Date, s.Now())
 	if err != nil {
 		return api.EmployeeList{}, err
 	}

@@ -54,6 +54,10 @@ func (s *Service) ListAbsences(ctx context.Context, actor access.Actor, params a
 		query = query.Where("absence.user_id = ? OR absence.centre_id = ?", params.UserID, params.CentreID)
 	}
 	if after := page.After; after != nil {
+		// PostgreSQL has no year 0.
+		if after.StartDate.Year() < 1 {
+			return api.AbsenceList{}, apperror.InvalidField("cursor", api.FieldErrorInvalid)
+		}
 		query = query.Where("(absence.start_date, absence.id) < (?, ?)", localdate.FromTime(after.StartDate), after.ID)
 	}
 	var rows []absenceRow
