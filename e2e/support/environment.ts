@@ -18,12 +18,14 @@ export const databaseUrl = Object.assign(
 
 export const mailDirectory = path.join(repositoryRoot, 'server/.dev-data', databaseName, 'mail');
 
+// The headless shell comes first because it opens pages faster.
+const chromiumNames = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 export function findChromium(): string {
-  const candidatePaths = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
-    );
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidatePaths = chromiumNames.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
   const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its path.');
   return executablePath;
