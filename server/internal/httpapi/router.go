@@ -29,8 +29,6 @@ import (
 
 // Handlers implements api.StrictServerInterface, with one file for each resource.
 type Handlers struct {
-	api.StrictServerInterface
-
 	DB              *gorm.DB
 	Now             func() time.Time
 	Logger          *slog.Logger
