@@ -26,6 +26,11 @@ func Open(ctx context.Context, databaseURL string, maxConnections int) (*gorm.DB
 	if err != nil {
 		return nil, fmt.Errorf("parse database URL: %w", err)
 	}
+	return OpenConfig(ctx, connectionConfig, maxConnections)
+}
+
+// OpenConfig is Open for a parsed URL.
+func OpenConfig(ctx context.Context, connectionConfig *pgx.ConnConfig, maxConnections int) (*gorm.DB, error) {
 	connectionConfig.ConnectTimeout = connectTimeout
 	// JIT compilation takes longer than any statement of this server.
 	connectionConfig.RuntimeParams["jit"] = "off"

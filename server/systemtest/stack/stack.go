@@ -24,6 +24,8 @@ import (
 type Options struct {
 	// PostgresSettings are name=value pairs, such as "shared_buffers=1GB".
 	PostgresSettings []string
+	// PostgresDirectory, if set, holds PostgreSQL's data. It outlives the stack, and is used again if it exists.
+	PostgresDirectory string
 }
 
 // Stack is a set of empty services in a temporary directory.
@@ -68,7 +70,7 @@ func Start(ctx context.Context, options Options) (*Stack, error) {
 
 	group, groupContext := errgroup.WithContext(ctx)
 	group.Go(func() error { return s.buildBinary(groupContext) })
-	group.Go(func() error { return s.startPostgres(groupContext, ports[0], options.PostgresSettings) })
+	group.Go(func() error { return s.startPostgres(groupContext, ports[0], options) })
 	group.Go(func() error { return s.startRedis(groupContext, ports[1]) })
 	group.Go(func() error { return s.startMail(groupContext, ports[2], ports[3]) })
 	group.Go(func() error { return s.startStore(groupContext, ports[4:]) })
