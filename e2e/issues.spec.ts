@@ -122,6 +122,31 @@ test('an assignee sees the issue and reports back to the manager', async ({ team
   await expect(manager.page.getByRole('listitem').last()).toContainText('Tightened the joint.');
 });
 
+test('an update from a former assignee stays visible until it is discarded', async ({
+  team,
+  openPhone,
+}) => {
+  const issue = await raiseIssue(team, {}, team.manager);
+  const assigneeRoute = `/issues/${issue.id}/assignee`;
+  await team.manager.put(assigneeRoute, { assigneeId: team.staff.user.id });
+  const staff = await openPhone(team.staff);
+  await openIssue(staff);
+  await staff.getButton('Add update').click();
+  await staff.getField('What is new?').fill('Tightened the joint.');
+  await team.manager.put(assigneeRoute, { assigneeId: null });
+  await staff.getButton('Post update').click();
+  await expect(staff.page.getByRole('listitem').last()).toContainText(
+    /Not sent.*Tightened the joint/,
+  );
+
+  await staff.getButton('Discard').click();
+  await staff.page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+
+  await expect(staff.getText('Tightened the joint.')).toHaveCount(0);
+  await staff.getButton('Back').click();
+  await expect(staff.getText('No issues reported.')).toBeVisible();
+});
+
 test('the board pages to its last issue and mounts only the rows near the viewport', async ({
   team,
   openPhone,

@@ -23,6 +23,9 @@ export function FailedWriteCard({ issue, item }: { issue: Issue; item: OutboxIte
   const [openSheet, setOpenSheet] = useState<'edit' | 'discard' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const isUpdate = item.kind === 'issue_update';
+  // The only record that a new issue refers to is its centre.
+  const isCentreLost = !isUpdate && item.lastError === 'not_found';
+  const reason = isCentreLost ? t('failed.centreLost') : getErrorMessage({ code: item.lastError });
 
   function editItem() {
     if (isUpdate) setOpenSheet('edit');
@@ -35,7 +38,7 @@ export function FailedWriteCard({ issue, item }: { issue: Issue; item: OutboxIte
         <IconTile icon="error-warning-line" tone="danger" />
         <Stack gap="none" fill>
           <Text variant="bodyStrong">{t(isUpdate ? 'failed.update' : 'failed.issue')}</Text>
-          <Text color="danger">{getErrorMessage({ code: item.lastError })}</Text>
+          <Text color="danger">{reason}</Text>
         </Stack>
       </Row>
       <Row gap="sm" wrap>

@@ -55,7 +55,7 @@ export const IssueCard = memo(function IssueCard({
         <Stack gap="xs" fill>
           <Stack gap="none">
             <Text variant="bodyMedium">{issue.title}</Text>
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" numberOfLines={2}>
               {subtitle}
             </Text>
             {assignment && (

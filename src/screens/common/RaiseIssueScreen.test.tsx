@@ -202,6 +202,15 @@ describe('an issue that the server refuses', () => {
     expect(app.issues.getAll()[0].events.at(-1).note).toBe('Getting worse');
   });
 
+  it('explains that the user has left its centre', async () => {
+    await renderIssuesTab({ routes: { 'POST /issues': replyError(404, 'not_found') } });
+    await submitIssue(leak);
+
+    await press(/^Leak, .*Not sent/);
+
+    expect(screen.getByText(/no longer at this centre/)).toBeVisible();
+  });
+
   it('can be discarded, which returns to the list', async () => {
     await openRefusedIssue();
 

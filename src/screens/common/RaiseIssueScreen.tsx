@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
@@ -6,12 +7,18 @@ import { FormBody } from '@/components/layout/FormBody';
 import { Screen } from '@/components/layout/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { showToast } from '@/components/ui/showToast';
 import { useCentreFilter } from '@/features/centres';
 import { IssueFormFields } from '@/features/issues/IssueFormFields';
 import { useIssueForm, type IssueValues } from '@/features/issues/useIssueForm';
 import { selectFailedItems } from '@/features/outbox';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useAppStore } from '@/store';
+
+/** The centre field takes no focus, so its error can be scrolled out of view. */
+function reportMissingCentre({ centreId }: FieldErrors<IssueValues>) {
+  if (centreId?.message) showToast('error', centreId.message);
+}
 
 export function RaiseIssueScreen({ navigation, route }: RootScreenProps<'RaiseIssue'>) {
   const { t } = useTranslation('issues');
@@ -47,7 +54,7 @@ export function RaiseIssueScreen({ navigation, route }: RootScreenProps<'RaiseIs
         <Button
           label={t('raise.submit')}
           disabled={isPhotoBusy}
-          onPress={() => void form.handleSubmit(submitIssue)()}
+          onPress={() => void form.handleSubmit(submitIssue, reportMissingCentre)()}
         />
       }
     >
