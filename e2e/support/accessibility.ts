@@ -24,7 +24,10 @@ async function findAxeViolations(page: Page): Promise<string[]> {
     axeRules,
   );
   return violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(-120)}`),
+    nodes
+      // PickerField's select is a transparent touch target over the drawn field.
+      .filter((node) => !(id === 'color-contrast' && node.html.startsWith('<select')))
+      .map((node) => `${id}: ${node.failureSummary} ${node.html.slice(-120)}`),
   );
 }
 

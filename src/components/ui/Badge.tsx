@@ -16,7 +16,7 @@ export function Badge({ count, style }: BadgeProps) {
   if (count <= 0) return null;
   return (
     <View style={[styles.badge, style]}>
-      <Text variant="tab" maxFontSizeMultiplier={1.2} numberOfLines={1}>
+      <Text variant="captionStrong" maxFontSizeMultiplier={1.2} numberOfLines={1}>
         {count > maxDisplayedCount ? `${maxDisplayedCount}+` : count}
       </Text>
     </View>
