@@ -1,0 +1,34 @@
+import { type TaskSet, useCreateTaskSetMutation, useUpdateTaskSetMutation } from '@/api';
+import { useClientId } from '@/api/useClientId';
+
+import { type Content, getContent, isSameContent } from './content';
+
+export interface SaveResult {
+  data?: TaskSet;
+  error?: unknown;
+}
+
+const toInput = ({ name, templates }: Content): Content => ({ name: name.trim(), templates });
+
+/** `newTaskSetId` is the clientId of a create, so that no retry creates a second set. */
+export function useTaskSetWrites(newTaskSetId: string) {
+  const [sendCreate, createState] = useCreateTaskSetMutation();
+  const [sendUpdate, updateState] = useUpdateTaskSetMutation();
+  const getClientId = useClientId();
+
+  function updateTaskSet(id: string, version: number, content: Content): Promise<SaveResult> {
+    const body = { ...toInput(content), version };
+    return sendUpdate({ id, taskSetUpdateInput: { ...body, clientId: getClientId(body) } });
+  }
+
+  async function createTaskSet(content: Content): Promise<SaveResult> {
+    const input = toInput(content);
+    const result = await sendCreate({ taskSetInput: { ...input, clientId: newTaskSetId } });
+    // After a lost reply, the server returns the earlier attempt, without the edits made since.
+    return result.data && !isSameContent(getContent(result.data), input)
+      ? updateTaskSet(result.data.id, result.data.version, content)
+      : result;
+  }
+
+  return { createTaskSet, updateTaskSet, isSaving: createState.isLoading || updateState.isLoading };
+}
