@@ -15,6 +15,9 @@ import (
 	"walkround/server/internal/model"
 )
 
+// generationBatchSize is the number of centres in one transaction. It bounds how long their staff are locked.
+const generationBatchSize = 20
+
 // GenerateDailyTasks generates the current day of each active centre that lacks it. With nothing
 // due it runs one statement. A centre that fails does not stop the others.
 func (s *Service) GenerateDailyTasks(ctx context.Context) error {
@@ -29,17 +32,39 @@ func (s *Service) GenerateDailyTasks(ctx context.Context) error {
 	}
 
 	var failures []error
-	for _, centre := range dueCentres {
-		if err := ctx.Err(); err != nil {
-			return errors.Join(append(failures, err)...)
+	for organisationID, centres := range groupByOrganisation(dueCentres) {
+		for batch := range slices.Chunk(centres, generationBatchSize) {
+			failures = append(failures, s.generateBatch(ctx, organisationID, batch))
 		}
-		if err := generateCurrentDays(db, centre.OrganisationID, []model.Centre{centre}, s.Now()); err != nil {
-			failures = append(failures, fmt.Errorf("generate tasks of centre %s: %w", centre.ID, err))
-			continue
-		}
-		s.Events.Publish(buildProgressEvent(centre.OrganisationID, centre.ID))
 	}
 	return errors.Join(failures...)
+}
+
+// generateBatch generates centres in one transaction. If that fails, it tries each centre alone.
+func (s *Service) generateBatch(ctx context.Context, organisationID uuid.UUID, centres []model.Centre) error {
+	err := generateCurrentDays(s.DB.WithContext(ctx), organisationID, centres, s.Now())
+	if err == nil {
+		for _, centre := range centres {
+			s.Events.Publish(buildProgressEvent(organisationID, centre.ID))
+		}
+		return nil
+	}
+	if len(centres) == 1 || ctx.Err() != nil {
+		return fmt.Errorf("generate tasks of centre %s: %w", centres[0].ID, err)
+	}
+	var failures []error
+	for batch := range slices.Chunk(centres, 1) {
+		failures = append(failures, s.generateBatch(ctx, organisationID, batch))
+	}
+	return errors.Join(failures...)
+}
+
+func groupByOrganisation(centres []model.Centre) map[uuid.UUID][]model.Centre {
+	groups := map[uuid.UUID][]model.Centre{}
+	for _, centre := range centres {
+		groups[centre.OrganisationID] = append(groups[centre.OrganisationID], centre)
+	}
+	return groups
 }
 
 // EnsureCurrentDays returns each centre's current day by centre id, and first generates the tasks of
@@ -49,17 +74,12 @@ func EnsureCurrentDays(db *gorm.DB, centres []model.Centre, now time.Time) (map[
 	if err != nil {
 		return nil, err
 	}
-	dueCentresByOrganisation := map[uuid.UUID][]model.Centre{}
-	for _, centre := range centres {
-		if !days[centre.ID].Generated {
-			dueCentresByOrganisation[centre.OrganisationID] = append(dueCentresByOrganisation[centre.OrganisationID], centre)
-		}
-	}
-	if len(dueCentresByOrganisation) == 0 {
+	dueCentres := slices.DeleteFunc(slices.Clone(centres), func(centre model.Centre) bool { return days[centre.ID].Generated })
+	if len(dueCentres) == 0 {
 		return days, nil
 	}
-	for organisationID, dueCentres := range dueCentresByOrganisation {
-		if err := generateCurrentDays(db, organisationID, dueCentres, now); err != nil {
+	for organisationID, group := range groupByOrganisation(dueCentres) {
+		if err := generateCurrentDays(db, organisationID, group, now); err != nil {
 			return nil, err
 		}
 	}

@@ -8,10 +8,12 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"walkround/server/api"
 	"walkround/server/internal/apitest"
 	"walkround/server/internal/model"
 	"walkround/server/internal/tasks"
 )
+
 
 func (f fixture) generateDailyTasks() {
 	require.NoError(f.T, f.App.Services.Tasks.GenerateDailyTasks(f.T.Context()))
@@ -66,7 +68,10 @@ func TestGenerateDailyTasksSkipsPastDates(t *testing.T) {
 
 func TestGenerateDailyTasksContinuesAfterFailingCentre(t *testing.T) {
 	failing := newFixture(t, 1)
-	working := createFixture(failing.Server, failing.CreateTeam(), 1)
+	workingTeam := failing.team
+	workingTeam.Centre = failing.CreateCentre(failing.team.Organisation, "Lakeside", "Asia/Kolkata")
+	workingTeam.Staff = failing.CreateUser(failing.team.Organisation, api.RoleStaff, "Ravi Kumar", workingTeam.Centre)
+	working := createFixture(failing.Server, workingTeam, 1)
 	failing.Exec(fmt.Sprintf("ALTER TABLE daily_tasks ADD CONSTRAINT rejects_centre CHECK (centre_id <> '%s')", failing.team.Centre.ID))
 	t.Cleanup(func() { failing.Exec("ALTER TABLE daily_tasks DROP CONSTRAINT rejects_centre") })
 
