@@ -28,7 +28,7 @@ export const housekeepingTemplates: TaskTemplateInput[] = [
 ];
 
 /** Returns a zone where it is now between 08:00 and 13:00, so that no test meets midnight or the overdue check. */
-function getMorningTimezone(): string {
+export function getMorningTimezone(): string {
   const timezones = [
     'Asia/Tokyo',
     'Asia/Dubai',
