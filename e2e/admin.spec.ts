@@ -69,7 +69,7 @@ test('an admin edits a centre, and finds its time zone by a former name', async 
   await phone.page.getByRole('radio', { name: 'Kolkata' }).click();
   await phone.getButton('Save changes').click();
 
-  await expect(phone.getText('1 staff member · Target 90% · Kolkata')).toBeVisible();
+  await expect(phone.getText('1 staff · Target 90% · Kolkata')).toBeVisible();
 });
 
 test('an admin completes a deletion request', async ({ team, openPhone, queryDatabase }) => {

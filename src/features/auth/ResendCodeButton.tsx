@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getWriteErrorMessage, useRequestPasswordResetMutation } from '@/api';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/showToast';
+import { Text } from '@/components/ui/Text';
 import { useNow } from '@/features/connection';
 
 import type { Login } from './loginFieldProps';
@@ -26,12 +27,14 @@ export function ResendCodeButton({ login }: { login: Login }) {
     showToast('success', t('reset.resent'));
   }
 
+  if (remainingSeconds > 0) {
+    return <Text color="muted">{t('reset.resendIn', { remainingSeconds })}</Text>;
+  }
   return (
     <Button
       variant="text"
       compact
-      label={remainingSeconds > 0 ? t('reset.resendIn', { remainingSeconds }) : t('reset.resend')}
-      disabled={remainingSeconds > 0}
+      label={t('reset.resend')}
       loading={isLoading}
       onPress={() => void resendCode()}
     />

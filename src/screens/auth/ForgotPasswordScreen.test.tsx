@@ -98,7 +98,7 @@ it('returns to Sign in when the password changed but signing in failed', async (
 
 it('offers another code only after the cooldown', async () => {
   const app = await requestCode();
-  expect(screen.getByRole('button', { name: /Resend in/ })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: /Resend/ })).not.toBeOnTheScreen();
 
   await advanceTime(31_000);
   await pressControl('Resend code');
