@@ -1,7 +1,10 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
+import type { CentreSummary } from '@/api';
 import { toCentreDate, useCentres } from '@/features/centres';
 import { useNow, type QueryResult } from '@/features/connection';
+
+const getOffset = (centre: CentreSummary) => centre.utcOffsetMinutes;
 
 /**
  * Returns the current date at one centre, or the earliest and latest across all centres.
@@ -11,23 +14,25 @@ export function useCurrentDates(centreId: string | undefined) {
   const nowMs = useNow();
   const centres = useCentres();
   const chosenCentres = centres.filter(({ id }) => id === centreId);
-  const offsets = (chosenCentres.length > 0 ? chosenCentres : centres).map(
-    ({ utcOffsetMinutes }) => utcOffsetMinutes,
-  );
+  const offsets = (chosenCentres.length > 0 ? chosenCentres : centres).map(getOffset);
   if (offsets.length === 0) offsets.push(-new Date(nowMs).getTimezoneOffset());
   return {
+    /** Changes at the midnight of any centre. */
+    datesKey: [...new Set(centres.map(getOffset))]
+      .map((offset) => toCentreDate(nowMs, offset))
+      .join(),
     earliestToday: toCentreDate(nowMs, Math.min(...offsets)),
     today: toCentreDate(nowMs, Math.max(...offsets)),
   };
 }
 
-/** Refetches `query` when `today` changes, because a request with no date then means a new one. */
-export function useRefetchAtMidnight(query: QueryResult, today: string, isEnabled = true): void {
-  const previousToday = useRef(today);
+/** Refetches `query` when `datesKey` changes, because a request with no date then means a new one. */
+export function useRefetchAtMidnight(query: QueryResult, datesKey: string, isEnabled = true): void {
+  const previousKey = useRef(datesKey);
   const refetch = useEffectEvent(() => isEnabled && void query.refetch());
 
   useEffect(() => {
-    if (previousToday.current !== today) refetch();
-    previousToday.current = today;
-  }, [today]);
+    if (previousKey.current !== datesKey) refetch();
+    previousKey.current = datesKey;
+  }, [datesKey]);
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { DateRangeSheet } from '@/components/form/DateRangeSheet';
 import { HeaderSelect } from '@/components/form/HeaderSelect';
 import { OptionSheet } from '@/components/form/OptionSheet';
-import { formatDateRange } from '@/i18n/format';
 
 import { maxReportDayCount, type ReportPeriod } from './reportPeriod';
 
@@ -27,7 +26,7 @@ export function PeriodSelect({ period, today, onChange }: PeriodSelectProps) {
       <HeaderSelect
         fill
         label={t('period.label')}
-        text={isPreset ? t(`period.${period}`) : formatDateRange(period.startDate, period.endDate)}
+        text={t(isPreset ? `period.${period}` : 'period.chosen')}
         icon="calendar-line"
         onPress={() => setOptionsVisible(true)}
       />

@@ -26,10 +26,10 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
   const { t } = useTranslation('progress');
   const { displayName } = useCurrentUser();
   const { centreId, setCentreId } = useCentreFilter();
-  const { today } = useCurrentDates(centreId);
+  const { datesKey, today } = useCurrentDates(centreId);
   const query = useGetDashboardQuery({ centreId });
   const refreshProps = useRefresh(query);
-  useRefetchAtMidnight(query, today);
+  useRefetchAtMidnight(query, datesKey);
 
   const dashboard = getQueryData(query);
   const setup = dashboard && needsSetup(dashboard) ? dashboard.setup : undefined;

@@ -31,8 +31,8 @@ export function EmployeeDetailScreen({ navigation, route }: RootScreenProps<'Emp
 
   // The previous date's result keeps the centre in the header while another date loads.
   const employee = query.data?.employee;
-  const { today } = useCurrentDates(employee?.centreId ?? centreId);
-  useRefetchAtMidnight(query, today);
+  const { datesKey, today } = useCurrentDates(employee?.centreId ?? centreId);
+  useRefetchAtMidnight(query, datesKey);
   const shownDate = date ?? data?.employee.date ?? today;
   const absenceKind = data?.employee.absenceKind;
   const absence = absenceKind && t(`absence.${absenceKind}`);

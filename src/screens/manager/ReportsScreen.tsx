@@ -35,6 +35,7 @@ export function ReportsScreen({ navigation }: RootScreenProps<'Reports'>) {
     <Screen
       leading="back"
       title={t('title')}
+      subtitle={rangeText}
       action={
         <IconButton
           variant="header"

@@ -25,7 +25,7 @@ import type { TabScreenProps } from '@/navigation/routes';
 export function TeamScreen({ navigation, route }: TabScreenProps<'Team'>) {
   const { t } = useTranslation('progress');
   const { centreId } = useCentreFilter();
-  const { today, earliestToday } = useCurrentDates(centreId);
+  const { datesKey, today, earliestToday } = useCurrentDates(centreId);
   const { data: centreList } = useListCentresQuery(undefined, { refetchOnMountOrArgChange: 60 });
   const [sortKey, setSortKey] = useState<EmployeeSortKey>('lowest');
   const [searchText, setSearchText] = useState('');
@@ -34,7 +34,7 @@ export function TeamScreen({ navigation, route }: TabScreenProps<'Team'>) {
 
   const query = useEmployeePages({ centreId, date, search, ...employeeSorts[sortKey] });
   const refreshProps = useRefresh(query);
-  useRefetchAtMidnight(query, today, query.isSubscribed);
+  useRefetchAtMidnight(query, datesKey, query.isSubscribed);
   const data = getQueryData(query);
   const employees = getPageItems(data);
 
