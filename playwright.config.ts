@@ -43,7 +43,8 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'go build -o bin/ ./cmd/walkround ./dev && exec bin/dev -empty -reset',
+      command:
+        'CGO_ENABLED=0 go build -trimpath -o bin/ ./cmd/walkround ./dev && exec bin/dev -empty -reset',
       cwd: 'server',
       env: { DATABASE_URL: databaseUrl, HTTP_ADDRESS: `127.0.0.1:${apiPort}` },
       url: `${apiUrl}/readyz`,
