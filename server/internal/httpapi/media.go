@@ -3,6 +3,8 @@ package httpapi
 import (
 	"context"
 
+	"github.com/gin-gonic/gin"
+
 	"walkround/server/api"
 )
 
@@ -10,8 +12,12 @@ import (
 const photoCacheControl = "private, max-age=31536000, immutable"
 
 func (h *Handlers) UploadPhoto(ctx context.Context, request api.UploadPhotoRequestObject) (api.UploadPhotoResponseObject, error) {
-	ctx, actor := getCaller(ctx)
-	photo, err := h.Media.UploadPhoto(ctx, actor, request.Body)
+	requestContext, actor := getCaller(ctx)
+	photo, err := h.Media.UploadPhoto(requestContext, actor, request.Body)
+	if err != nil {
+		// To reuse the connection, net/http would wait for more of the body before it replies.
+		ctx.(*gin.Context).Header("Connection", "close")
+	}
 	return api.UploadPhoto200JSONResponse(photo), err
 }
 
