@@ -44,7 +44,11 @@ export function Profile({ user, compact }: { user: User; compact: boolean }) {
     </Stack>
   ) : (
     <Row>
-      <Avatar name={user.displayName} profile={height >= minHeightForCentredLayout} />
+      <Avatar
+        name={user.displayName}
+        tone="primary"
+        profile={height >= minHeightForCentredLayout}
+      />
       {details}
     </Row>
   );

@@ -166,5 +166,5 @@ it('switches the language', async () => {
   await pressControl('Language, English');
   await pressControl('हिन्दी', 'radio');
 
-  expect(screen.getByText('Walkround में साइन इन करें')).toBeOnTheScreen();
+  expect(screen.getByText('Walkround में साइन इन')).toBeOnTheScreen();
 });
