@@ -1,4 +1,9 @@
-import { type TaskSet, useCreateTaskSetMutation, useUpdateTaskSetMutation } from '@/api';
+import {
+  getErrorCode,
+  type TaskSet,
+  useCreateTaskSetMutation,
+  useUpdateTaskSetMutation,
+} from '@/api';
 import { useClientId } from '@/api/useClientId';
 
 import { type Content, getContent, isSameContent } from './content';
@@ -24,10 +29,15 @@ export function useTaskSetWrites(newTaskSetId: string) {
   async function createTaskSet(content: Content): Promise<SaveResult> {
     const input = toInput(content);
     const result = await sendCreate({ taskSetInput: { ...input, clientId: newTaskSetId } });
-    // After a lost reply, the server returns the earlier attempt, without the edits made since.
-    return result.data && !isSameContent(getContent(result.data), input)
-      ? updateTaskSet(result.data.id, result.data.version, content)
-      : result;
+    const { data, error } = result;
+    if (data ? isSameContent(getContent(data), input) : getErrorCode(error) !== 'not_found') {
+      return result;
+    }
+    // After a lost reply, the server answers with the earlier attempt. It takes the edits made
+    // since, unless that set has been edited or deleted in the meantime.
+    return data?.version === 1
+      ? updateTaskSet(data.id, data.version, content)
+      : sendCreate({ taskSetInput: { ...input, clientId: getClientId(input) } });
   }
 
   return { createTaskSet, updateTaskSet, isSaving: createState.isLoading || updateState.isLoading };
