@@ -3,6 +3,7 @@ package stack
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"os"
 	"os/exec"
@@ -34,7 +35,7 @@ func (s *Stack) startPostgres(ctx context.Context, port string, options Options)
 	if err := os.MkdirAll(dataDirectory, 0o700); err != nil {
 		return err
 	}
-	credential, err := dropRootPrivileges(dataDirectory)
+	credential, err := s.dropRootPrivileges(dataDirectory)
 	if err != nil {
 		return err
 	}
@@ -67,7 +68,7 @@ func (s *Stack) startPostgres(ctx context.Context, port string, options Options)
 
 // dropRootPrivileges gives dataDirectory to the user nobody and returns that user's credential,
 // because PostgreSQL refuses to run as root. For any other caller it returns nil.
-func dropRootPrivileges(dataDirectory string) (*syscall.Credential, error) {
+func (s *Stack) dropRootPrivileges(dataDirectory string) (*syscall.Credential, error) {
 	if os.Geteuid() != 0 {
 		return nil, nil
 	}
@@ -78,7 +79,7 @@ func dropRootPrivileges(dataDirectory string) (*syscall.Credential, error) {
 	// Both ids are decimal on Unix.
 	userID, _ := strconv.Atoi(account.Uid)
 	groupID, _ := strconv.Atoi(account.Gid)
-	if err := os.Chmod(filepath.Dir(dataDirectory), 0o711); err != nil {
+	if err := errors.Join(os.Chmod(s.Directory, 0o711), os.Chmod(filepath.Dir(dataDirectory), 0o711)); err != nil {
 		return nil, err
 	}
 	return &syscall.Credential{Uid: uint32(userID), Gid: uint32(groupID)}, os.Chown(dataDirectory, userID, groupID)
