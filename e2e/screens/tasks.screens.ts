@@ -13,6 +13,7 @@ defineDataScreen({
   name: 'today',
   role: 'staff',
   seed: seedChecklist(2),
+  open: ({ page }) => page.getByRole('tablist').waitFor(),
   dataRoute: /^\/tasks\/today/,
   hasEmptyState: true,
 });

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Field } from '@/components/form/Field';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
 import type { LocalPhoto } from '@/services';
 import { radii, spacing } from '@/theme';
 
 import { Photo } from './Photo';
+import { PhotoButtons } from './PhotoButtons';
 import { usePhotoCapture } from './usePhotoCapture';
 
 interface PhotoFieldProps {
@@ -58,24 +57,11 @@ export function PhotoField({
       />
     </View>
   ) : (
-    <Row gap="sm">
-      <Button
-        fill
-        variant="tonal"
-        icon="camera-line"
-        label={buttonLabel ?? t('take')}
-        loading={isBusy}
-        onPress={() => void capturePhoto(target)}
-      />
-      <IconButton
-        large
-        variant="tonal"
-        icon="image-line"
-        label={t('chooseFromLibrary')}
-        disabled={isBusy}
-        onPress={() => void capturePhoto(target, 'library')}
-      />
-    </Row>
+    <PhotoButtons
+      label={buttonLabel}
+      isBusy={isBusy}
+      onPress={(source) => void capturePhoto(target, source)}
+    />
   );
 
   return (

@@ -1,31 +1,26 @@
 import { useTranslation } from 'react-i18next';
 
-import type { DailyTask } from '@/api';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 
-import type { TaskActions } from './useTaskActions';
+import type { TaskControlProps } from './useTaskActions';
 
-interface TaskFooterProps {
-  task: DailyTask;
-  actions: TaskActions;
-  isSavingPhoto: boolean;
-}
-
-export function TaskFooter({ task, actions, isSavingPhoto }: TaskFooterProps) {
+export function TaskFooter({ task, actions, isSavingPhoto }: TaskControlProps) {
   const { t } = useTranslation(['tasks', 'photos', 'common']);
-  const photoProps = {
+  const hasPhoto = task.photoKey !== null;
+  const replaceProps = {
     icon: 'camera-line',
     variant: 'tonal',
-    label: t(task.photoKey ? 'photos:replace' : 'photos:add'),
+    label: t('photos:replace'),
     loading: isSavingPhoto,
     onPress: () => actions.attachPhoto(task),
   } as const;
 
+  // Undo does not fill the footer, so a double tap on "Mark done" is unlikely to land on it.
   return task.status === 'done' ? (
-    <Row gap="sm" wrap>
-      <Button fill {...photoProps} />
+    <Row gap="sm" justify="flex-end" wrap>
+      {hasPhoto && <Button fill {...replaceProps} />}
       <Button
         variant="text"
         icon="arrow-go-back-line"
@@ -43,7 +38,7 @@ export function TaskFooter({ task, actions, isSavingPhoto }: TaskFooterProps) {
         disabled={isSavingPhoto}
         onPress={() => actions.completeTask(task)}
       />
-      <IconButton large {...photoProps} />
+      {hasPhoto && <IconButton large {...replaceProps} />}
     </Row>
   );
 }

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { MaxFontScaleContext } from '@/components/ui/maxFontScaleContext';
 import { SyncBanner, type QueryResult } from '@/features/connection';
-import { spacing } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 const maxBannerFontScale = 1.2;
 
@@ -22,6 +23,7 @@ interface TodayDockProps {
 export function TodayDock({ query, onHeightChange }: TodayDockProps) {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
+  const [hasBanner, setHasBanner] = useState(false);
   return (
     <View
       style={styles.dock}
@@ -34,14 +36,30 @@ export function TodayDock({ query, onHeightChange }: TodayDockProps) {
           onPress={() => navigation.navigate('RaiseIssue')}
         />
       </View>
-      <MaxFontScaleContext value={maxBannerFontScale}>
-        <SyncBanner query={query} />
-      </MaxFontScaleContext>
+      <View
+        style={hasBanner && styles.banner}
+        onLayout={({ nativeEvent }) => setHasBanner(nativeEvent.layout.height > 0)}
+      >
+        {hasBanner && <View style={styles.backdrop} />}
+        <MaxFontScaleContext value={maxBannerFontScale}>
+          <SyncBanner query={query} />
+        </MaxFontScaleContext>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: { alignSelf: 'stretch', gap: spacing.sm, pointerEvents: 'box-none' },
+  dock: { alignSelf: 'stretch', pointerEvents: 'box-none' },
   button: { alignSelf: 'flex-end' },
+  banner: { marginTop: spacing.lg },
+  // Hides the rows between the banner and the tab bar.
+  backdrop: {
+    position: 'absolute',
+    top: -spacing.sm,
+    right: -spacing.lg,
+    bottom: -spacing.lg,
+    left: -spacing.lg,
+    backgroundColor: colors.background,
+  },
 });

@@ -4,6 +4,7 @@ export { NoTasksState } from './NoTasksState';
 export { getCompletionPercent } from './taskCounts';
 export { TaskDetails } from './TaskDetails';
 export { TaskFooter } from './TaskFooter';
+export { TaskPhotoActions } from './TaskPhotoActions';
 export { TaskStatusLine } from './TaskStatusLine';
 export { getPhotoCaption, getTaskStatusText } from './taskText';
 export { TodayDock } from './TodayDock';

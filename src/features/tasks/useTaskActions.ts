@@ -23,6 +23,12 @@ export interface TaskActions {
   attachPhoto(task: DailyTask, source?: PhotoSource): void;
 }
 
+export interface TaskControlProps {
+  task: DailyTask;
+  actions: TaskActions;
+  isSavingPhoto: boolean;
+}
+
 function confirmAction(announcement: string, style: Haptics.ImpactFeedbackStyle): void {
   // A device without a vibrator rejects the call.
   Haptics.impactAsync(style).catch(() => undefined);

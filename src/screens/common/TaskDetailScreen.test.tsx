@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { api } from '@/api';
 import { advanceTime, buildDailyTask, buildManager, replyError } from '@/test';
 import { renderToday } from '@/test/checklist';
 import { renderScreen } from '@/test/renderScreen';
@@ -95,6 +96,20 @@ describe('for a manager', () => {
 
     expect(screen.getByText('Photo removed')).toBeOnTheScreen();
     expect(screen.queryByTestId('photo-thumbnail')).not.toBeOnTheScreen();
+  });
+
+  it('opens offline from a loaded employee list', async () => {
+    const app = await renderScreen(() => null, {
+      user: buildManager(),
+      screens: { TaskDetail: TaskDetailScreen },
+      routes: { 'GET /employees/:id/tasks': { tasks: [doneTask] } },
+    });
+    await app.dispatch(api.endpoints.getEmployeeTasks.initiate({ id: 'user-1' }));
+    await app.setOnline(false);
+
+    await app.dispatch(() => app.navigation.navigate('TaskDetail', { taskId: doneTask.id }));
+
+    expect(await screen.findByText('Done by Asha Nair')).toBeOnTheScreen();
   });
 
   it('explains a task that is out of scope', async () => {

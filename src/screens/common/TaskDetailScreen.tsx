@@ -2,21 +2,27 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { QueryFallback, SyncBanner, useRefresh } from '@/features/connection';
-import { TaskDetails, TaskFooter, useTask, useTaskActions } from '@/features/tasks';
+import {
+  TaskDetails,
+  TaskFooter,
+  TaskPhotoActions,
+  useTask,
+  useTaskActions,
+} from '@/features/tasks';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function TaskDetailScreen({ navigation, route }: RootScreenProps<'TaskDetail'>) {
   const { taskId } = route.params;
-  const { t } = useTranslation(['tasks', 'photos']);
+  const { t } = useTranslation('tasks');
   const { task, query, nowMs, isOwn, isEditable } = useTask(taskId);
   const { actions, isSavingPhoto, captureSheet } = useTaskActions();
   const refreshProps = useRefresh(query);
-  const isBusy = isSavingPhoto(taskId);
+  const controlProps = task &&
+    isEditable && { task, actions, isSavingPhoto: isSavingPhoto(taskId) };
 
   return (
     <Screen
@@ -31,9 +37,7 @@ export function TaskDetailScreen({ navigation, route }: RootScreenProps<'TaskDet
         />
       }
       banner={<SyncBanner query={query} />}
-      footer={
-        task && isEditable && <TaskFooter task={task} actions={actions} isSavingPhoto={isBusy} />
-      }
+      footer={controlProps && <TaskFooter {...controlProps} />}
     >
       <ScrollBody {...refreshProps}>
         {task ? (
@@ -41,15 +45,7 @@ export function TaskDetailScreen({ navigation, route }: RootScreenProps<'TaskDet
         ) : (
           <QueryFallback query={query} skeleton={<SkeletonList rowCount={3} />} />
         )}
-        {task && isEditable && (
-          <Button
-            variant="text"
-            icon="image-line"
-            label={t('photos:chooseFromLibrary')}
-            disabled={isBusy}
-            onPress={() => actions.attachPhoto(task, 'library')}
-          />
-        )}
+        {controlProps && <TaskPhotoActions {...controlProps} />}
         {isOwn && !isEditable && (
           <Text color="muted" align="center">
             {t('detail.readOnly')}

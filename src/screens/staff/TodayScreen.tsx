@@ -17,7 +17,7 @@ import {
   useChecklist,
 } from '@/features/tasks';
 import { formatDate } from '@/i18n/format';
-import { sizes } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 const noTasks: DailyTask[] = [];
 
@@ -28,7 +28,7 @@ export function TodayScreen() {
   const { query, checklist, today, nextWorkingDay, nowMs } = useChecklist();
   const refreshProps = useRefresh(query);
   // Room for the dock with its banner. It never shrinks, which would move rows at the list's end.
-  const [dockHeight, setDockHeight] = useState(2 * sizes.control);
+  const [dockHeight, setDockHeight] = useState(sizes.control + spacing.lg + sizes.target);
 
   const tasks = today?.tasks ?? noTasks;
   // A saved checklist whose days have all ended says nothing about today.
