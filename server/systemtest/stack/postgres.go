@@ -43,7 +43,7 @@ func (s *Stack) startPostgres(ctx context.Context, port string, options Options)
 		initdb := exec.CommandContext(ctx, initdbPath, "--pgdata", dataDirectory, "--username", "walkround",
 			"--auth", "trust", "--encoding", "UTF8", "--locale", "C.UTF-8", "--no-sync")
 		initdb.Dir = s.Directory
-		initdb.SysProcAttr = &syscall.SysProcAttr{Credential: credential}
+		initdb.SysProcAttr = newProcessAttributes(credential)
 		if _, err := runCommand(initdb); err != nil {
 			return err
 		}

@@ -51,7 +51,7 @@ func (p *Process) Start(ctx context.Context) error {
 	// The caller's environment is left out, so that no setting points a program at another service.
 	command.Env = append([]string{"HOME=" + command.Dir}, p.environment...)
 	command.Stdout, command.Stderr = logFile, logFile
-	command.SysProcAttr = &syscall.SysProcAttr{Credential: p.credential}
+	command.SysProcAttr = newProcessAttributes(p.credential)
 	if err := command.Start(); err != nil {
 		return fmt.Errorf("start %s: %w", p.arguments[0], err)
 	}
