@@ -3,9 +3,11 @@ package database
 
 import (
 	"context"
+	"database/sql/driver"
 	"errors"
 	"fmt"
 	"io"
+	"maps"
 	"net"
 	"strings"
 	"time"
@@ -20,6 +22,12 @@ import (
 
 const connectTimeout = 5 * time.Second
 
+// SessionSettings are the PostgreSQL settings of every connection.
+var SessionSettings = map[string]string{
+	// JIT compilation takes longer than any statement of this server.
+	"jit": "off",
+}
+
 // Open connects to databaseURL with a pool of at most maxConnections.
 func Open(ctx context.Context, databaseURL string, maxConnections int) (*gorm.DB, error) {
 	connectionConfig, err := pgx.ParseConfig(databaseURL)
@@ -32,8 +40,7 @@ func Open(ctx context.Context, databaseURL string, maxConnections int) (*gorm.DB
 // OpenConfig is Open for a parsed URL.
 func OpenConfig(ctx context.Context, connectionConfig *pgx.ConnConfig, maxConnections int) (*gorm.DB, error) {
 	connectionConfig.ConnectTimeout = connectTimeout
-	// JIT compilation takes longer than any statement of this server.
-	connectionConfig.RuntimeParams["jit"] = "off"
+	maps.Copy(connectionConfig.RuntimeParams, SessionSettings)
 
 	pool := stdlib.OpenDB(*connectionConfig)
 	pool.SetMaxOpenConns(maxConnections)
@@ -76,7 +83,8 @@ func IsUnavailable(err error) bool {
 		return class == "08" || class == "53" || class == "57"
 	}
 	var networkError net.Error
-	return errors.As(err, &networkError) || errors.Is(err, io.ErrUnexpectedEOF)
+	return errors.As(err, &networkError) || errors.Is(err, io.ErrUnexpectedEOF) ||
+		errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, driver.ErrBadConn)
 }
 
 // BuildContainsPattern returns a LIKE pattern that matches text literally, anywhere in a value.

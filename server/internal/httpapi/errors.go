@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"net/http"
 
@@ -67,7 +68,8 @@ func toAppError(err error) *apperror.Error {
 	switch {
 	case errors.As(err, &appError):
 		return appError
-	case database.IsUnavailable(err), errors.Is(err, context.Canceled):
+	// database/sql ends a transaction when its context is cancelled, and a later commit gets ErrTxDone.
+	case database.IsUnavailable(err), errors.Is(err, context.Canceled), errors.Is(err, sql.ErrTxDone):
 		return &apperror.Error{Code: api.ErrorCodeUnavailable, Message: "database is unavailable"}
 	default:
 		return &apperror.Error{Code: api.ErrorCodeInternalError, Message: "internal error"}
