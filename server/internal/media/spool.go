@@ -19,6 +19,8 @@ func createSpoolFile() (*spoolFile, error) {
 	if err != nil {
 		return nil, apperror.Unavailable("temporary storage", err)
 	}
+	// Unlinking the open file leaves no photo on disk if the process is killed. Where that fails, remove deletes it.
+	_ = os.Remove(file.Name())
 	return &spoolFile{file: file}, nil
 }
 
