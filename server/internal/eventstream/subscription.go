@@ -12,8 +12,8 @@ import (
 )
 
 const (
-	// coalescingWindow is the minimum interval between two events of one type on one stream.
-	coalescingWindow  = time.Second
+	// CoalescingWindow is the minimum interval between two events of one type on one stream.
+	CoalescingWindow  = time.Second
 	heartbeatInterval = 15 * time.Second
 )
 
@@ -85,7 +85,7 @@ func (s *Subscription) takeDueTypes(now time.Time) (dueTypes []api.EventType, ne
 		dueTime := s.windowEnds[eventType]
 		if !dueTime.After(now) {
 			dueTypes = append(dueTypes, eventType)
-			s.windowEnds[eventType] = now.Add(coalescingWindow)
+			s.windowEnds[eventType] = now.Add(CoalescingWindow)
 			continue
 		}
 		delayedTypes = append(delayedTypes, eventType)
