@@ -66,7 +66,8 @@ func (s *Service) ListVisitors(ctx context.Context, actor access.Actor, params a
 	return list, nil
 }
 
-// buildListQuery returns a subquery of the listed visitors. Each branch reads one index, whatever the size of the history.
+// buildListQuery returns a subquery of the listed visitors. LATERAL makes it two index lookups for each
+// centre; with a plain join, PostgreSQL scans the whole history when there are many centres.
 func (s *Service) buildListQuery(db *gorm.DB, actor access.Actor, params api.ListVisitorsParams) (*gorm.DB, error) {
 	centres, err := access.ListCentres(db, actor, params.CentreID)
 	if err != nil {
@@ -88,10 +89,12 @@ func (s *Service) buildListQuery(db *gorm.DB, actor access.Actor, params api.Lis
 		    FROM unnest(CAST(? AS uuid[]), CAST(? AS integer[])) AS s (centre_id, day_offset),
 		         LATERAL (SELECT CAST(? AS date) + day_offset AS today) t
 		)
-		SELECT v.*, true AS is_on_date FROM scope s JOIN visitors v ON v.centre_id = s.centre_id AND v.date = s.date
-		UNION ALL
-		SELECT v.*, false FROM scope s JOIN visitors v ON v.centre_id = s.centre_id AND v.time_out IS NULL
-		WHERE s.date = s.today AND v.date <> s.today`,
+		SELECT v.* FROM scope s, LATERAL (
+		    SELECT *, true AS is_on_date FROM visitors WHERE centre_id = s.centre_id AND date = s.date
+		    UNION ALL
+		    SELECT *, false FROM visitors
+		    WHERE s.date = s.today AND centre_id = s.centre_id AND time_out IS NULL AND date <> s.today
+		) v`,
 		params.Date, access.GetCentreIDs(centres), dayOffsets, baseDate,
 	), nil
 }

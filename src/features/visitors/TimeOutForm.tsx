@@ -64,7 +64,7 @@ export function TimeOutForm({ visitor, today, onSubmit }: TimeOutFormProps) {
           control={control}
           name="time"
           label={t('timeOut.time')}
-          placeholder="17:30"
+          placeholder="HH:MM"
           inputMode="decimal"
           returnKeyType="done"
           validate={validateTime}
