@@ -28,8 +28,8 @@ export function AssignmentRow({ assignment, onEnd }: AssignmentRowProps) {
   const name = getAssigneeName(assignment);
   const formatLimit = (date: string) =>
     formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear');
-  const schedule = [
-    formatWeekdays(assignment.weekdays),
+  const scope = userName ? centreName : t('assign.wholeCentre');
+  const limits = [
     startDate > today && t('assignments.from', { date: formatLimit(startDate) }),
     endDate && t('assignments.until', { date: formatLimit(endDate) }),
   ].filter(Boolean);
@@ -37,8 +37,8 @@ export function AssignmentRow({ assignment, onEnd }: AssignmentRowProps) {
 
   return (
     <ListRow
-      title={name}
-      subtitle={userName ? centreName : undefined}
+      title={userName ?? centreName}
+      subtitle={`${scope} · ${formatWeekdays(assignment.weekdays)}`}
       leading={isWindowNarrow ? undefined : avatar}
       trailingAction={
         <Button
@@ -50,9 +50,11 @@ export function AssignmentRow({ assignment, onEnd }: AssignmentRowProps) {
         />
       }
     >
-      <Text variant="caption" color="muted">
-        {schedule.join(' · ')}
-      </Text>
+      {limits.length > 0 && (
+        <Text variant="caption" color="muted">
+          {limits.join(' · ')}
+        </Text>
+      )}
     </ListRow>
   );
 }
