@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test';
+
 import type { Phone } from './support/Phone';
 import { expect, test } from './support/test';
 
@@ -5,6 +7,12 @@ async function openEditor(phone: Phone) {
   await phone.openTab('taskSets');
   await phone.getButton(/^Morning housekeeping, \d+ tasks/).click();
   await expect(phone.getField('Name')).toHaveValue('Morning housekeeping');
+}
+
+async function getBounds(locator: Locator) {
+  const bounds = await locator.boundingBox();
+  if (!bounds) throw new Error(`${locator.toString()} is not visible`);
+  return bounds;
 }
 
 const listTitles = (tasks: { title: string }[]) => tasks.map(({ title }) => title);
@@ -54,16 +62,16 @@ test('dragging a task reorders the checklist', async ({ team, openPhone }) => {
   const phone = await openPhone(team.manager);
   await openEditor(phone);
   const { page } = phone;
-  const getTop = async (title: RegExp) => (await phone.getButton(title).boundingBox())!.y;
+  const getTop = async (title: RegExp) => (await getBounds(phone.getButton(title))).y;
 
   await page.getByTestId('drag-handle').first().hover();
-  const handle = (await page.getByTestId('drag-handle').first().boundingBox())!;
+  const handle = await getBounds(page.getByTestId('drag-handle').first());
   const [x, y] = [handle.x + handle.width / 2, handle.y + handle.height / 2];
   await page.mouse.down();
   // The drag starts when the row has grown.
-  const restingWidth = (await phone.getButton(/^Refill soap/).boundingBox())!.width;
+  const restingWidth = (await getBounds(phone.getButton(/^Refill soap/))).width;
   await expect
-    .poll(async () => (await phone.getButton(/^Clean basins/).boundingBox())!.width)
+    .poll(async () => (await getBounds(phone.getButton(/^Clean basins/))).width)
     .toBeGreaterThan(restingWidth);
   await page.mouse.move(x, y + handle.height * 1.2, { steps: 10 });
   await expect.poll(async () => (await getTop(/^Refill soap/)) < y).toBe(true);
