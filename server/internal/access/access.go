@@ -64,6 +64,14 @@ func (a Actor) CentreScope(centreColumn string) clause.Expr {
 	return gorm.Expr(centreColumn+" = ANY(CAST(? AS uuid[]))", a.CentreIDs)
 }
 
+// UserScope returns the SQL condition that userColumn is a person whom the actor, a manager or admin, oversees.
+func (a Actor) UserScope(userColumn string) clause.Expr {
+	if a.IsAdmin() {
+		return gorm.Expr(userColumn+" IN (SELECT id FROM users WHERE organisation_id = ?)", a.OrganisationID)
+	}
+	return gorm.Expr(userColumn+" IN (SELECT user_id FROM centre_members WHERE ?)", a.CentreScope("centre_id"))
+}
+
 // TaskScope returns the SQL condition that the daily_tasks row named taskAlias is visible to the actor.
 func (a Actor) TaskScope(taskAlias string) clause.Expr {
 	isOwner := gorm.Expr(taskAlias+".user_id = ?", a.UserID)
@@ -78,6 +86,18 @@ func GetCentre(db *gorm.DB, actor Actor, centreID uuid.UUID) (model.Centre, erro
 	var centre model.Centre
 	err := db.Where(actor.CentreScope("id")).Where("id = ?", centreID).Take(&centre).Error
 	return centre, apperror.FromLookup(err, "centre")
+}
+
+// GetCentres is GetCentre for distinct centreIDs. It returns not_found if any is outside the scope.
+func GetCentres(db *gorm.DB, actor Actor, centreIDs database.UUIDArray) ([]model.Centre, error) {
+	var centres []model.Centre
+	if err := db.Where(actor.CentreScope("id")).Where("id = ANY(CAST(? AS uuid[]))", centreIDs).Find(&centres).Error; err != nil {
+		return nil, fmt.Errorf("load %d centres: %w", len(centreIDs), err)
+	}
+	if len(centres) < len(centreIDs) {
+		return nil, apperror.NotFound("centre")
+	}
+	return centres, nil
 }
 
 // ListCentres resolves a centreId filter: that centre, or for nil every centre in the actor's scope, by name.

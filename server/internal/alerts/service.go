@@ -2,8 +2,6 @@
 package alerts
 
 import (
-	"time"
-
 	"gorm.io/gorm"
 
 	"walkround/server/internal/eventstream"
@@ -12,6 +10,5 @@ import (
 // Service implements the package's operations.
 type Service struct {
 	DB     *gorm.DB
-	Now    func() time.Time
 	Events *eventstream.Broker
 }

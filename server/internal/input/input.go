@@ -2,9 +2,12 @@
 package input
 
 import (
+	"slices"
 	"strings"
 	"time"
 	"unicode/utf8"
+
+	"github.com/google/uuid"
 
 	"walkround/server/api"
 	"walkround/server/internal/apperror"
@@ -64,4 +67,11 @@ func CapActionTime(actionTime, now time.Time) time.Time {
 		actionTime = now
 	}
 	return actionTime.Truncate(time.Millisecond)
+}
+
+// NormaliseIDs returns the distinct ids in PostgreSQL's order.
+func NormaliseIDs(ids []uuid.UUID) []uuid.UUID {
+	return slices.Compact(slices.SortedFunc(slices.Values(ids), func(left, right uuid.UUID) int {
+		return slices.Compare(left[:], right[:])
+	}))
 }

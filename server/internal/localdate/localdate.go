@@ -10,14 +10,6 @@ import (
 // Date is a valid date in YYYY-MM-DD form. Dates order correctly with < and >.
 type Date string
 
-// Parse validates text as a date.
-func Parse(text string) (Date, error) {
-	if _, err := time.Parse(time.DateOnly, text); err != nil {
-		return "", fmt.Errorf("parse date %q: %w", text, err)
-	}
-	return Date(text), nil
-}
-
 // FromTime returns the date of instant in its own location.
 func FromTime(instant time.Time) Date {
 	return Date(instant.Format(time.DateOnly))
@@ -31,11 +23,6 @@ func (d Date) AddDays(dayCount int) Date {
 // CountDaysUntil returns the number of days from d to other, negative if other is earlier.
 func (d Date) CountDaysUntil(other Date) int {
 	return int(other.toUTC().Sub(d.toUTC()) / (24 * time.Hour))
-}
-
-// ISOWeekday returns 1 for Monday to 7 for Sunday.
-func (d Date) ISOWeekday() int {
-	return (int(d.toUTC().Weekday())+6)%7 + 1
 }
 
 // AtHour returns the instant at which clocks in location show hour:00 on d.
@@ -70,7 +57,7 @@ func (d Date) Value() (driver.Value, error) {
 }
 
 func (d Date) toUTC() time.Time {
-	// Parse, FromTime and request validation guarantee the format.
+	// FromTime and request validation guarantee the format.
 	midnight, _ := time.Parse(time.DateOnly, string(d))
 	return midnight
 }

@@ -8,16 +8,14 @@ import (
 	"gorm.io/gorm"
 
 	"walkround/server/api"
-	"walkround/server/internal/eventstream"
 	"walkround/server/internal/objectstore"
 )
 
 // Service implements the package's operations.
 type Service struct {
-	DB     *gorm.DB
-	Now    func() time.Time
-	Events *eventstream.Broker
-	Store  *objectstore.Store
+	DB    *gorm.DB
+	Now   func() time.Time
+	Store *objectstore.Store
 
 	activeUploadCount atomic.Int64
 }

@@ -6,15 +6,12 @@ import (
 	"time"
 
 	"gorm.io/gorm"
-
-	"walkround/server/internal/eventstream"
 )
 
 // Service implements the package's operations.
 type Service struct {
-	DB     *gorm.DB
-	Now    func() time.Time
-	Events *eventstream.Broker
+	DB  *gorm.DB
+	Now func() time.Time
 
 	activeExportCount atomic.Int64
 }

@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"walkround/server/api"
 	"walkround/server/internal/access"
@@ -140,16 +139,8 @@ func requireAbsenceSubject(db *gorm.DB, actor access.Actor, userID, centreID *uu
 	if userID == nil {
 		return nil
 	}
-	err := db.Select("id").Where("id = ?", userID).Where(buildUserScope(actor, "users.id")).Take(&model.User{}).Error
+	err := db.Select("id").Where("id = ?", userID).Where(actor.UserScope("users.id")).Take(&model.User{}).Error
 	return apperror.FromLookup(err, "user")
-}
-
-// buildUserScope returns the SQL condition that userColumn is a person whom the actor manages.
-func buildUserScope(actor access.Actor, userColumn string) clause.Expr {
-	if actor.IsAdmin() {
-		return gorm.Expr(userColumn+" IN (SELECT id FROM users WHERE organisation_id = ?)", actor.OrganisationID)
-	}
-	return gorm.Expr(userColumn+" IN (SELECT user_id FROM centre_members WHERE ?)", actor.CentreScope("centre_id"))
 }
 
 // queryAbsences selects the absenceRows in the actor's scope, cancelled ones included.
@@ -161,7 +152,7 @@ func queryAbsences(db *gorm.DB, actor access.Actor) *gorm.DB {
 			)
 		), 'UTC') AS timezone`).
 		Joins("JOIN users creator ON creator.id = absence.created_by").
-		Where("( ? OR ? )", actor.CentreScope("absence.centre_id"), buildUserScope(actor, "absence.user_id"))
+		Where("( ? OR ? )", actor.CentreScope("absence.centre_id"), actor.UserScope("absence.user_id"))
 }
 
 func loadAbsence(db *gorm.DB, actor access.Actor, absenceID uuid.UUID) (absenceRow, error) {

@@ -15,6 +15,7 @@ import (
 	"walkround/server/internal/calendar"
 	"walkround/server/internal/database"
 	"walkround/server/internal/eventstream"
+	"walkround/server/internal/input"
 	"walkround/server/internal/localdate"
 	"walkround/server/internal/model"
 )
@@ -56,7 +57,7 @@ func (s *Service) CreateAssignments(ctx context.Context, actor access.Actor, tas
 // AssignToNewUser assigns sets from today to a staff member of centre whom tx created.
 // The caller holds tasks.LockOrganisation, and calls tasks.ResyncUsers afterwards.
 func AssignToNewUser(tx *gorm.DB, actor access.Actor, userID uuid.UUID, centre model.Centre, taskSetIDs []uuid.UUID, weekdays *api.Weekdays, now time.Time) error {
-	uniqueIDs := removeDuplicateIDs(taskSetIDs)
+	uniqueIDs := database.UUIDArray(input.NormaliseIDs(taskSetIDs))
 	if len(uniqueIDs) == 0 {
 		return nil
 	}

@@ -34,7 +34,7 @@ func (s *Service) runEdit(ctx context.Context, actor access.Actor, edit editFunc
 		events, err = edit(tx, s.Now())
 		return err
 	})
-	if err == nil && len(events) > 0 {
+	if err == nil {
 		s.Events.Publish(events...)
 	}
 	return err

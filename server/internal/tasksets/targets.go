@@ -1,8 +1,6 @@
 package tasksets
 
 import (
-	"bytes"
-	"fmt"
 	"slices"
 	"time"
 
@@ -14,6 +12,7 @@ import (
 	"walkround/server/internal/apperror"
 	"walkround/server/internal/calendar"
 	"walkround/server/internal/database"
+	"walkround/server/internal/input"
 	"walkround/server/internal/model"
 	"walkround/server/internal/tasks"
 )
@@ -55,18 +54,15 @@ func loadTargetCentres(tx *gorm.DB, actor access.Actor, body api.AssignmentInput
 		centreIDs = append(centreIDs, *body.CentreID)
 	}
 	if body.CentreIDs != nil {
-		field, centreIDs = "centreIds", removeDuplicateIDs(append(centreIDs, body.CentreIDs...))
+		field, centreIDs = "centreIds", input.NormaliseIDs(append(centreIDs, body.CentreIDs...))
 	}
 	if len(centreIDs) == 0 {
 		return nil, apperror.InvalidField(field, api.FieldErrorRequired)
 	}
 
-	var centres []model.Centre
-	if err := tx.Where(actor.CentreScope("id")).Where("id = ANY(CAST(? AS uuid[]))", centreIDs).Find(&centres).Error; err != nil {
-		return nil, fmt.Errorf("load %d centres: %w", len(centreIDs), err)
-	}
-	if len(centres) != len(centreIDs) {
-		return nil, apperror.NotFound("centre")
+	centres, err := access.GetCentres(tx, actor, centreIDs)
+	if err != nil {
+		return nil, err
 	}
 	if slices.ContainsFunc(centres, func(centre model.Centre) bool { return !centre.Active }) {
 		return nil, apperror.InvalidField(field, api.FieldErrorInvalid)
@@ -84,15 +80,11 @@ func requireStaffIDs(tx *gorm.DB, centre model.Centre, userIDs []uuid.UUID) ([]*
 		return nil, err
 	}
 	var targetIDs []*uuid.UUID
-	for _, userID := range removeDuplicateIDs(userIDs) {
+	for _, userID := range input.NormaliseIDs(userIDs) {
 		if !slices.Contains(staffIDs, userID) {
 			return nil, apperror.InvalidField("userIds", api.FieldErrorInvalid)
 		}
 		targetIDs = append(targetIDs, &userID)
 	}
 	return targetIDs, nil
-}
-
-func removeDuplicateIDs(ids []uuid.UUID) database.UUIDArray {
-	return slices.Compact(slices.SortedFunc(slices.Values(ids), func(a, b uuid.UUID) int { return bytes.Compare(a[:], b[:]) }))
 }
