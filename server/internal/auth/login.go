@@ -20,9 +20,9 @@ var (
 	errAccessRemoved      = apperror.New(api.ErrorCodeAccessRemoved, "user is disabled")
 	errSessionEnded       = apperror.New(api.ErrorCodeUnauthenticated, "session has ended")
 
-	// forUpdate leaves a row available to foreign key checks.
-	forUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
-	forShare  = clause.Locking{Strength: clause.LockingStrengthShare}
+	// forNoKeyUpdate leaves a row available to foreign key checks.
+	forNoKeyUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
+	forShare       = clause.Locking{Strength: clause.LockingStrengthShare}
 )
 
 // NormaliseOrganisationCode returns code as it is stored.

@@ -37,7 +37,7 @@ func (s *Service) ChangePassword(ctx context.Context, actor access.Actor, change
 
 	var user model.User
 	err = db.Transaction(func(tx *gorm.DB) error {
-		if user, err = getUser(tx.Clauses(forUpdate), actor.UserID); err != nil {
+		if user, err = getUser(tx.Clauses(forNoKeyUpdate), actor.UserID); err != nil {
 			return err
 		}
 		// A reset, or a change from another session, that committed meanwhile has ended this session.

@@ -37,7 +37,7 @@ func (s *Service) RequestPasswordReset(ctx context.Context, request api.Password
 		if err := resetRequestThrottle.lockAndCheck(tx, login, s.Now()); err != nil {
 			return err
 		}
-		if user, err = login.findUser(tx.Clauses(forUpdate)); err != nil {
+		if user, err = login.findUser(tx.Clauses(forNoKeyUpdate)); err != nil {
 			return err
 		}
 		if user.Active {
@@ -73,7 +73,7 @@ func (s *Service) ConfirmPasswordReset(ctx context.Context, confirmation api.Pas
 		if err := resetCodeThrottle.lockAndCheck(tx, login, s.Now()); err != nil {
 			return err
 		}
-		if user, err = login.findUser(tx.Clauses(forUpdate)); err != nil {
+		if user, err = login.findUser(tx.Clauses(forNoKeyUpdate)); err != nil {
 			return err
 		}
 		if isCorrect, err = s.verifyResetCode(tx, user, code); err != nil {

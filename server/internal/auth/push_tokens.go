@@ -54,7 +54,7 @@ func (s *Service) SetPushTokens(ctx context.Context, actor access.Actor, rawToke
 
 // lockActorSession returns unauthenticated if the session ended after the request was authenticated.
 func lockActorSession(tx *gorm.DB, actor access.Actor) error {
-	result := tx.Clauses(forUpdate).Where("id = ?", actor.SessionID).Find(&model.Session{})
+	result := tx.Clauses(forNoKeyUpdate).Where("id = ?", actor.SessionID).Find(&model.Session{})
 	if result.Error != nil {
 		return fmt.Errorf("lock session %s: %w", actor.SessionID, result.Error)
 	}

@@ -56,7 +56,7 @@ func (s *Service) Refresh(ctx context.Context, refreshToken string) (api.Session
 
 // lockSession reads the token after it has the lock, because a concurrent refresh may revoke it.
 func lockSession(tx *gorm.DB, tokenHash []byte) (session model.Session, token model.RefreshToken, err error) {
-	err = tx.Clauses(forUpdate).
+	err = tx.Clauses(forNoKeyUpdate).
 		Where("id = (SELECT session_id FROM refresh_tokens WHERE token_hash = ?)", tokenHash).Take(&session).Error
 	if err == nil {
 		err = tx.Where("token_hash = ?", tokenHash).Take(&token).Error
