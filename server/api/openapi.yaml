@@ -10,6 +10,8 @@ info:
     - Text is trimmed. Names and titles hold 80 Unicode code points, and notes 500.
     - A JSON body is at most 1 MB.
     - A record outside the caller's scope is 404, and an action outside the caller's role is 403.
+    - A write with an action time is also accepted at a centre that the caller left after that time,
+      for 30 days from leaving.
     - A list without a `cursor` parameter is complete, and its `nextCursor` is null.
 security:
   - { bearerAuth: [] }

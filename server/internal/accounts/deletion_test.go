@@ -89,7 +89,7 @@ func TestCompletionLeavesNoPersonalDataInAnyTable(t *testing.T) {
 func TestCompletionKeepsDoneWorkUnderDeletedUser(t *testing.T) {
 	f := newFixture(t)
 	f.completeOneOfThreeTasks()
-	doneTask := listTodayTasks(f.As(f.team.Staff))[0]
+	doneTask := f.As(f.team.Staff).LoadTodayTasks()[0]
 
 	f.deleteStaff()
 

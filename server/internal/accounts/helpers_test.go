@@ -58,7 +58,3 @@ func patchUser(client *apitest.Client, user model.User, changes api.UserUpdateIn
 	changes.ClientID = uuid.New()
 	return client.Patch("/admin/users/"+user.ID.String(), changes)
 }
-
-func listTodayTasks(client *apitest.Client) []api.DailyTask {
-	return apitest.Decode[api.Checklist](client.Get("/tasks/today")).Days[0].Tasks
-}

@@ -58,8 +58,8 @@ func normaliseInvite(invite api.UserInput) (api.UserInput, error) {
 	var validator input.Validator
 	invite.DisplayName = validator.RequireText("displayName", invite.DisplayName, input.MaxShortText)
 	invite.Email = requireEmail(&validator, "email", invite.Email)
-	invite.CentreIDs = toSortedSet(invite.CentreIDs)
-	invite.TaskSetIDs = toSortedSet(invite.TaskSetIDs)
+	invite.CentreIDs = input.NormaliseIDs(invite.CentreIDs)
+	invite.TaskSetIDs = input.NormaliseIDs(invite.TaskSetIDs)
 	validateCentreCount(&validator, invite.Role, invite.CentreIDs)
 	if invite.Role != api.RoleStaff && len(invite.TaskSetIDs) > 0 {
 		validator.Reject("taskSetIds", api.FieldErrorInvalid)
@@ -79,7 +79,7 @@ func (s *Service) createUser(tx *gorm.DB, actor access.Actor, invite api.UserInp
 	if err := idempotency.Insert(tx, &user); err != nil {
 		return nil, err
 	}
-	if err := setCentres(tx, user.ID, invite.CentreIDs); err != nil {
+	if err := s.setCentres(tx, user.ID, invite.CentreIDs); err != nil {
 		return nil, err
 	}
 	if len(invite.TaskSetIDs) > 0 {

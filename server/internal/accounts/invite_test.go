@@ -100,7 +100,7 @@ func TestInviteAssignsTaskSetsOnGivenWeekdays(t *testing.T) {
 
 	client := f.choosePassword(f.inviteUser(invite))
 
-	days := apitest.Decode[api.Checklist](client.Get("/tasks/today")).Days
+	days := client.LoadChecklist().Days
 	assert.Len(t, days[0].Tasks, 3)
 	assert.EqualValues(t, "2027-01-14", days[1].Date)
 }

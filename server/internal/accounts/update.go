@@ -97,7 +97,7 @@ func applyChanges(target account, changes api.UserUpdateInput) (account, error) 
 		target.user.Active = *changes.Active
 	}
 	if changes.CentreIDs != nil {
-		target.centreIDs = toSortedSet(changes.CentreIDs)
+		target.centreIDs = input.NormaliseIDs(changes.CentreIDs)
 	}
 	validateCentreCount(&validator, target.user.Role, target.centreIDs)
 	return target, validator.Err()
@@ -129,7 +129,7 @@ func (s *Service) changeAccess(tx *gorm.DB, actor access.Actor, previous, update
 	if _, err := requireCentres(tx, actor, user, updated.centreIDs); err != nil {
 		return nil, err
 	}
-	if err := setCentres(tx, user.ID, updated.centreIDs); err != nil {
+	if err := s.setCentres(tx, user.ID, updated.centreIDs); err != nil {
 		return nil, err
 	}
 	// A disabled user keeps their sessions, so that a refresh answers access_removed. Enabling
@@ -147,11 +147,19 @@ func (s *Service) changeAccess(tx *gorm.DB, actor access.Actor, previous, update
 	return tasks.ResyncUsers(tx, actor.OrganisationID, []uuid.UUID{user.ID}, s.Now())
 }
 
-func setCentres(tx *gorm.DB, userID uuid.UUID, centreIDs database.UUIDArray) error {
-	if err := tx.Exec("DELETE FROM centre_members WHERE user_id = ?", userID).Error; err != nil {
-		return fmt.Errorf("delete centres of user %s: %w", userID, err)
-	}
-	err := tx.Exec("INSERT INTO centre_members (user_id, centre_id) SELECT ?, unnest(CAST(? AS uuid[]))", userID, centreIDs).Error
+// setCentres makes centreIDs the centres of userID, and records when they left the others.
+func (s *Service) setCentres(tx *gorm.DB, userID uuid.UUID, centreIDs database.UUIDArray) error {
+	err := tx.Exec(`
+		WITH removed AS (
+			DELETE FROM centre_members WHERE user_id = @userID AND centre_id <> ALL(CAST(@centreIDs AS uuid[]))
+			RETURNING user_id, centre_id
+		), former AS (
+			INSERT INTO former_centre_members (user_id, centre_id, left_at) SELECT user_id, centre_id, @now FROM removed
+			ON CONFLICT (user_id, centre_id) DO UPDATE SET left_at = excluded.left_at
+		)
+		INSERT INTO centre_members (user_id, centre_id) SELECT CAST(@userID AS uuid), unnest(CAST(@centreIDs AS uuid[]))
+		ON CONFLICT DO NOTHING`,
+		map[string]any{"userID": userID, "centreIDs": centreIDs, "now": s.Now()}).Error
 	if err != nil {
 		return fmt.Errorf("store centres of user %s: %w", userID, err)
 	}

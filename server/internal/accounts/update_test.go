@@ -23,7 +23,7 @@ func (f fixture) completeOneOfThreeTasks() {
 	f.AssignTaskSet(taskSet, f.team.Centre, &f.team.Staff.ID)
 	staff := f.As(f.team.Staff)
 	completion := api.TaskCompletionInput{ClientID: uuid.New(), CompletedAt: f.Clock.Now()}
-	staff.Post("/tasks/"+listTodayTasks(staff)[0].ID.String()+"/complete", completion).RequireStatus(http.StatusOK)
+	staff.Post("/tasks/"+staff.LoadTodayTasks()[0].ID.String()+"/complete", completion).RequireStatus(http.StatusOK)
 }
 
 func (f fixture) countTodayTasks(centre model.Centre) int {

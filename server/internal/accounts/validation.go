@@ -4,7 +4,6 @@ import (
 	"fmt"
 	"net/mail"
 	"regexp"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -46,18 +45,11 @@ func validateCentreCount(validator *input.Validator, role api.Role, centreIDs []
 
 // requireCentres loads centreIDs, which must be the organisation's. Active staff need an active centre.
 func requireCentres(tx *gorm.DB, actor access.Actor, user model.User, centreIDs database.UUIDArray) ([]model.Centre, error) {
-	var centres []model.Centre
-	err := tx.Where(actor.CentreScope("id")).Where("id = ANY(CAST(? AS uuid[]))", centreIDs).Find(&centres).Error
-	switch {
-	case err != nil:
-		return nil, fmt.Errorf("load %d centres: %w", len(centreIDs), err)
-	case len(centres) < len(centreIDs):
-		return nil, apperror.NotFound("centre")
-	case user.Active && user.Role == api.RoleStaff && !centres[0].Active:
+	centres, err := access.GetCentres(tx, actor, centreIDs)
+	if err == nil && user.Active && user.Role == api.RoleStaff && !centres[0].Active {
 		return nil, apperror.InvalidField("centreIds", api.FieldErrorInvalid)
-	default:
-		return centres, nil
 	}
+	return centres, err
 }
 
 // requireOtherAdmin returns last_admin if user is the organisation's only active admin.
@@ -83,11 +75,4 @@ func listOtherAdminIDs(tx *gorm.DB, organisationID, userID uuid.UUID) ([]uuid.UU
 		return nil, fmt.Errorf("list admins of organisation %s: %w", organisationID, err)
 	}
 	return adminIDs, nil
-}
-
-// toSortedSet returns the distinct ids in PostgreSQL's order.
-func toSortedSet(ids []uuid.UUID) []uuid.UUID {
-	return slices.Compact(slices.SortedFunc(slices.Values(ids), func(left, right uuid.UUID) int {
-		return slices.Compare(left[:], right[:])
-	}))
 }

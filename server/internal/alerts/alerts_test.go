@@ -23,10 +23,9 @@ type fixture struct {
 	staffClient *apitest.Client
 }
 
-func createFixture(t *testing.T) fixture {
-	server := apitest.NewServer(t)
-	team := server.CreateTeam()
-	return fixture{server, team, server.As(team.Staff)}
+func newFixture(t *testing.T) fixture {
+	server, team, staff := apitest.StartTeam(t)
+	return fixture{server, team, staff}
 }
 
 func (f fixture) createAlerts(newAlerts ...model.Alert) []eventstream.Event {
@@ -68,7 +67,7 @@ func markRead(client *apitest.Client, body any) int {
 }
 
 func TestCreateSkipsSecondOverdueAlertForDate(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.createAlerts(buildOverdueAlert(f.Staff, "2027-01-11"))
 
 	events := f.createAlerts(buildOverdueAlert(f.Staff, "2027-01-11"), buildOverdueAlert(f.Manager, "2027-01-11"))
@@ -77,14 +76,14 @@ func TestCreateSkipsSecondOverdueAlertForDate(t *testing.T) {
 }
 
 func TestCreateSkipsDeletedUser(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.Exec("UPDATE users SET deleted_at = created_at, active = false, email = NULL WHERE id = ?", f.Staff.ID)
 
 	assert.Empty(t, f.createAlerts(buildOverdueAlert(f.Staff, "2027-01-11")))
 }
 
 func TestListPagesOwnAlertsNewestFirst(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.createAlerts(buildOverdueAlert(f.Staff, "2027-01-10"), buildOverdueAlert(f.Staff, "2027-01-11"), buildOverdueAlert(f.Manager, "2027-01-11"))
 
 	firstPage := listAlerts(f.staffClient, "?limit=1")
@@ -98,7 +97,7 @@ func TestListPagesOwnAlertsNewestFirst(t *testing.T) {
 }
 
 func TestAlertWithoutCentreUsesUsersCentreTime(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	user := f.CreateUser(f.Organisation, api.RoleStaff, "Jonas", f.CreateCentre(f.Organisation, "Mitte", "Europe/Berlin"))
 	f.createAlerts(buildOverdueAlert(user, "2027-01-11"))
 
@@ -106,7 +105,7 @@ func TestAlertWithoutCentreUsesUsersCentreTime(t *testing.T) {
 }
 
 func TestIssueAlertCarriesTitleNoteAndStatus(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.createIssueAlert()
 
 	alert := listAlerts(f.staffClient, "").Items[0]
@@ -115,7 +114,7 @@ func TestIssueAlertCarriesTitleNoteAndStatus(t *testing.T) {
 }
 
 func TestIssueAlertHidesTextAfterUserMoves(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.createIssueAlert()
 	otherCentre := f.CreateCentre(f.Organisation, "Lake View", "Asia/Kolkata")
 	f.Exec("UPDATE centre_members SET centre_id = ? WHERE user_id = ?", otherCentre.ID, f.Staff.ID)
@@ -128,7 +127,7 @@ func TestIssueAlertHidesTextAfterUserMoves(t *testing.T) {
 }
 
 func TestDeletionAlertNamesRequesterOnlyToAdmin(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	request := model.DeletionRequest{ID: uuid.New(), UserID: f.Staff.ID, CreatedAt: apitest.StartTime}
 	f.Insert(&request)
 	for _, user := range []model.User{f.Admin, f.Manager} {
@@ -143,7 +142,7 @@ func TestDeletionAlertNamesRequesterOnlyToAdmin(t *testing.T) {
 }
 
 func TestMarkReadChangesOnlyListedOwnAlerts(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.createAlerts(buildOverdueAlert(f.Staff, "2027-01-10"), buildOverdueAlert(f.Staff, "2027-01-11"), buildOverdueAlert(f.Manager, "2027-01-11"))
 	alertIDs := []uuid.UUID{listAlerts(f.staffClient, "").Items[0].ID, listAlerts(f.As(f.Manager), "").Items[0].ID}
 
@@ -152,14 +151,14 @@ func TestMarkReadChangesOnlyListedOwnAlerts(t *testing.T) {
 }
 
 func TestMarkReadWithEmptyListChangesNothing(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.createAlerts(buildOverdueAlert(f.Staff, "2027-01-11"))
 
 	assert.Equal(t, 1, markRead(f.staffClient, map[string]any{"clientId": uuid.New(), "alertIds": []string{}}))
 }
 
 func TestReplayOfMarkAllKeepsNewerAlertUnread(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.createAlerts(buildOverdueAlert(f.Staff, "2027-01-10"))
 	body := api.AlertsReadInput{ClientID: uuid.New()}
 	require.Zero(t, markRead(f.staffClient, body))
@@ -169,7 +168,7 @@ func TestReplayOfMarkAllKeepsNewerAlertUnread(t *testing.T) {
 }
 
 func TestMarkReadNotifiesUsersOtherDevices(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.createAlerts(buildOverdueAlert(f.Staff, "2027-01-11"))
 	stream := f.OpenStream(f.Staff)
 
@@ -179,7 +178,7 @@ func TestMarkReadNotifiesUsersOtherDevices(t *testing.T) {
 }
 
 func TestDeleteForUserKeepsOtherUsersAlerts(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.createAlerts(buildOverdueAlert(f.Staff, "2027-01-11"), buildOverdueAlert(f.Manager, "2027-01-11"))
 
 	require.NoError(t, alerts.DeleteForUser(f.DB, f.Staff.ID))

@@ -3,6 +3,7 @@ package apitest
 import (
 	"crypto/rand"
 	"fmt"
+	"net/http"
 	"strings"
 
 	"github.com/google/uuid"
@@ -124,4 +125,11 @@ func (s *Server) CreatePhotoRow(user model.User) uuid.UUID {
 	}
 	s.Insert(&photo)
 	return photo.ID
+}
+
+// MoveUser has team's admin make centre the only centre of user.
+func (s *Server) MoveUser(team Team, user model.User, centre model.Centre) {
+	s.T.Helper()
+	changes := api.UserUpdateInput{ClientID: uuid.New(), CentreIDs: []uuid.UUID{centre.ID}}
+	s.As(team.Admin).Patch("/admin/users/"+user.ID.String(), changes).RequireStatus(http.StatusOK)
 }

@@ -30,10 +30,9 @@ func (s *Server) CreateStaffedCentre(team Team, taskSet model.TaskSet, name, tim
 func (s *Server) CompleteFirstTasks(user model.User, doneCount int) []api.DailyTask {
 	s.T.Helper()
 	client := s.As(user)
-	dailyTasks := Decode[api.Checklist](client.Get("/tasks/today")).Days[0].Tasks
+	dailyTasks := client.LoadTodayTasks()
 	for _, task := range dailyTasks[:doneCount] {
-		body := map[string]any{"clientId": uuid.New(), "completedAt": s.Clock.Now()}
-		client.Post("/tasks/"+task.ID.String()+"/complete", body).RequireStatus(http.StatusOK)
+		client.SendCompletion(task, s.Clock.Now()).RequireStatus(http.StatusOK)
 	}
 	return dailyTasks
 }

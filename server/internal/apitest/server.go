@@ -2,8 +2,6 @@
 package apitest
 
 import (
-	"bytes"
-	"context"
 	"log/slog"
 	"net/http"
 	"net/http/httptest"
@@ -22,7 +20,6 @@ import (
 	"gorm.io/gorm/logger"
 
 	"walkround/server/internal/app"
-	"walkround/server/internal/mail"
 	"walkround/server/internal/objectstore"
 )
 
@@ -85,6 +82,14 @@ func NewServer(t testing.TB) *Server {
 	return backend.StartInstance(t)
 }
 
+// StartTeam starts an instance with one team, and signs in its staff member.
+func StartTeam(t testing.TB) (server *Server, team Team, staff *Client) {
+	t.Helper()
+	server = NewServer(t)
+	team = server.CreateTeam()
+	return server, team, server.As(team.Staff)
+}
+
 // StartInstance starts another instance on the same stores and clock.
 func (b *Backend) StartInstance(t testing.TB) *Server {
 	t.Helper()
@@ -120,45 +125,4 @@ func (b *Backend) CountStatements(action func()) int {
 	initialCount := b.statements.count.Load()
 	action()
 	return int(b.statements.count.Load() - initialCount)
-}
-
-// Clock is a fake clock that moves only when a test moves it.
-type Clock struct {
-	unixMilliseconds atomic.Int64
-}
-
-// Now returns the fake time.
-func (c *Clock) Now() time.Time { return time.UnixMilli(c.unixMilliseconds.Load()).UTC() }
-
-// Set moves the clock to instant.
-func (c *Clock) Set(instant time.Time) { c.unixMilliseconds.Store(instant.UnixMilli()) }
-
-// Advance moves the clock forward by duration.
-func (c *Clock) Advance(duration time.Duration) { c.unixMilliseconds.Add(duration.Milliseconds()) }
-
-// Mailbox is a mail.Sender that keeps messages for the test to receive.
-type Mailbox chan mail.Message
-
-// Send implements mail.Sender.
-func (m Mailbox) Send(_ context.Context, message mail.Message) error {
-	m <- message
-	return nil
-}
-
-// LogBuffer collects log output from concurrent requests.
-type LogBuffer struct {
-	mutex  sync.Mutex
-	buffer bytes.Buffer
-}
-
-func (b *LogBuffer) Write(data []byte) (int, error) {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	return b.buffer.Write(data)
-}
-
-func (b *LogBuffer) String() string {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	return b.buffer.String()
 }

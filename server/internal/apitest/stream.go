@@ -16,9 +16,6 @@ import (
 	"walkround/server/internal/model"
 )
 
-// streamTimeout ends a test that waits for something that never happens.
-const streamTimeout = 30 * time.Second
-
 // Stream is an open /events connection.
 type Stream struct {
 	server     *Server
@@ -38,7 +35,7 @@ func (c *Client) OpenStream(user model.User) *Stream {
 	t := c.server.T
 	t.Helper()
 	stream := &Stream{server: c.server, user: user, eventTypes: make(chan api.EventType, 100)}
-	for deadline := time.Now().Add(streamTimeout); ; time.Sleep(10 * time.Millisecond) {
+	for deadline := time.Now().Add(waitTimeout); ; time.Sleep(10 * time.Millisecond) {
 		reply, err := http.DefaultClient.Do(c.NewRequest(http.MethodGet, "/events", nil))
 		require.NoError(t, err)
 		t.Cleanup(func() { _ = reply.Body.Close() })
@@ -89,8 +86,8 @@ func (s *Stream) receiveEvent() (eventType api.EventType, isOpen bool) {
 	s.server.T.Helper()
 	select {
 	case eventType, isOpen = <-s.eventTypes:
-	case <-time.After(streamTimeout):
-		require.FailNow(s.server.T, "stream is open and silent", "timeout: %s", streamTimeout)
+	case <-time.After(waitTimeout):
+		require.FailNow(s.server.T, "stream is open and silent", "timeout: %s", waitTimeout)
 	}
 	return eventType, isOpen
 }

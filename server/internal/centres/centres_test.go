@@ -126,11 +126,11 @@ func TestTimezoneEditAppliesFromNextDateOnceCentreHasTasks(t *testing.T) {
 	taskSet, _ := server.CreateTaskSet(team, 1)
 	server.AssignTaskSet(taskSet, team.Centre, nil)
 	staff := server.As(team.Staff)
-	expectedToday := apitest.Decode[api.Checklist](staff.Get("/tasks/today")).Days[0]
+	expectedToday := staff.LoadChecklist().Days[0]
 
 	patchCentre(admin, team.Centre, api.CentreUpdateInput{Timezone: new("America/New_York")}).RequireStatus(http.StatusOK)
 
-	days := apitest.Decode[api.Checklist](staff.Get("/tasks/today")).Days
+	days := staff.LoadChecklist().Days
 	assert.Equal(t, expectedToday, days[0])
 	assert.Equal(t, "2027-01-13 00:00:00 -0500", days[1].EndsAt.Format("2006-01-02 15:04:05 -0700"))
 }

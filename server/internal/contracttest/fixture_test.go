@@ -52,7 +52,7 @@ func newFixture(server *apitest.Server) *fixture {
 	}}
 	taskSet, _ := server.CreateTaskSet(team, 2)
 	f.taskSetID, f.assignmentID = taskSet.ID, server.AssignTaskSet(taskSet, team.Centre, nil).ID
-	f.taskID = apitest.Decode[api.Checklist](f.clients[staff].Get("/tasks/today")).Days[0].Tasks[0].ID
+	f.taskID = f.clients[staff].LoadChecklist().Days[0].Tasks[0].ID
 	f.photoKey = f.clients[staff].UploadPhoto()
 
 	issue := f.buildIssue()

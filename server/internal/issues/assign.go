@@ -43,13 +43,6 @@ func (s *Service) AssignIssue(ctx context.Context, actor access.Actor, issueID u
 	})
 }
 
-func isSameUser(firstID, secondID *uuid.UUID) bool {
-	if firstID == nil || secondID == nil {
-		return firstID == secondID
-	}
-	return *firstID == *secondID
-}
-
 func requireActiveMember(tx *gorm.DB, centreID, assigneeID uuid.UUID) error {
 	var isMember bool
 	err := tx.Raw(`

@@ -33,8 +33,8 @@ func (s *Service) CreateIssue(ctx context.Context, actor access.Actor, request a
 		return api.Issue{}, err
 	}
 
-	return s.runWrite(ctx, actor, issue.ID, request.ClientID, func(tx *gorm.DB) ([]eventstream.Event, error) {
-		if _, err := access.GetCentre(tx, actor, issue.CentreID); err != nil {
+	return s.runQueuedWrite(ctx, actor, issue.ID, request.ClientID, issue.RaisedAt, func(tx *gorm.DB, author access.Actor) ([]eventstream.Event, error) {
+		if _, err := access.GetCentre(tx, author, issue.CentreID); err != nil {
 			return nil, err
 		}
 		if err := requireOptionalPhoto(tx, actor, issue.PhotoKey); err != nil {

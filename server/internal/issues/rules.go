@@ -1,6 +1,8 @@
 package issues
 
 import (
+	"github.com/google/uuid"
+
 	"walkround/server/api"
 	"walkround/server/internal/access"
 	"walkround/server/internal/model"
@@ -22,6 +24,12 @@ func getAllowedTransitions(actor access.Actor, status api.IssueStatus) []api.Iss
 }
 
 func canAddUpdate(actor access.Actor, issue model.Issue) bool {
-	isAssignee := issue.AssigneeID != nil && *issue.AssigneeID == actor.UserID
-	return actor.CanManage() || isAssignee || issue.RaisedBy == actor.UserID
+	return actor.CanManage() || isSameUser(issue.AssigneeID, &actor.UserID) || issue.RaisedBy == actor.UserID
+}
+
+func isSameUser(firstID, secondID *uuid.UUID) bool {
+	if firstID == nil || secondID == nil {
+		return firstID == secondID
+	}
+	return *firstID == *secondID
 }

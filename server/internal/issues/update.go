@@ -2,6 +2,8 @@ package issues
 
 import (
 	"context"
+	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -22,25 +24,42 @@ func (s *Service) AddIssueUpdate(ctx context.Context, actor access.Actor, issueI
 		return api.Issue{}, err
 	}
 
-	return s.runWrite(ctx, actor, issueID, request.ClientID, func(tx *gorm.DB) ([]eventstream.Event, error) {
-		issue, err := lockIssue(tx, actor, issueID)
+	postedAt := input.CapActionTime(request.PostedAt, s.Now())
+	return s.runQueuedWrite(ctx, actor, issueID, request.ClientID, postedAt, func(tx *gorm.DB, author access.Actor) ([]eventstream.Event, error) {
+		issue, err := lockIssue(tx, author, issueID)
 		if err != nil {
 			return nil, err
 		}
-		if !canAddUpdate(actor, issue) {
-			return nil, apperror.New(api.ErrorCodeForbidden, "only the raiser, the assignee and managers can add an update")
+		if postedAt.Before(issue.RaisedAt) {
+			postedAt = issue.RaisedAt
+		}
+		if err := requireParticipant(tx, actor, issue, postedAt); err != nil {
+			return nil, err
 		}
 		if err := requireOptionalPhoto(tx, actor, request.PhotoKey); err != nil {
 			return nil, err
 		}
 
-		postedAt := input.CapActionTime(request.PostedAt, s.Now())
-		if postedAt.Before(issue.RaisedAt) {
-			postedAt = issue.RaisedAt
-		}
 		return s.saveChange(tx, issue, model.IssueEvent{
 			ID: request.ClientID, Type: api.IssueEventTypeUpdate, FromStatus: &issue.Status,
 			ByUserID: actor.UserID, At: postedAt, Note: note, PhotoKey: request.PhotoKey,
 		})
 	})
+}
+
+// requireParticipant returns forbidden unless the actor can add an update now, or was the assignee at postedAt.
+func requireParticipant(tx *gorm.DB, actor access.Actor, issue model.Issue, postedAt time.Time) error {
+	if canAddUpdate(actor, issue) {
+		return nil
+	}
+	var assignment model.IssueEvent
+	err := tx.Where("issue_id = ? AND type = ? AND at <= ?", issue.ID, api.IssueEventTypeAssigned, postedAt).
+		Order("at DESC, sequence DESC").Limit(1).Find(&assignment).Error
+	if err != nil {
+		return fmt.Errorf("load assignee of issue %s at %s: %w", issue.ID, postedAt, err)
+	}
+	if !isSameUser(assignment.AssigneeID, &actor.UserID) {
+		return apperror.New(api.ErrorCodeForbidden, "only the raiser, the assignee and managers can add an update")
+	}
+	return nil
 }

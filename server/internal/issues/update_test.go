@@ -70,3 +70,15 @@ func TestUpdateFromASlowClockFollowsTheRaisedEvent(t *testing.T) {
 
 	assert.Equal(t, []api.IssueEventType{api.IssueEventTypeRaised, api.IssueEventTypeUpdate}, getEventTypes(issue))
 }
+
+func TestPreviousAssigneeKeepsOnlyUpdatesWrittenWhileAssigned(t *testing.T) {
+	f := newFixture(t)
+	assignee := f.createColleague(api.RoleStaff)
+	issue := f.assignIssue(f.raiseIssue(), assignee)
+	queuedUpdate := f.buildUpdate()
+	f.Clock.Advance(time.Hour)
+	f.assignIssue(issue, f.Manager)
+
+	f.postUpdate(assignee, issue, queuedUpdate).RequireStatus(http.StatusOK)
+	f.postUpdate(assignee, issue, f.buildUpdate()).RequireError(http.StatusForbidden, api.ErrorCodeForbidden)
+}

@@ -42,10 +42,27 @@ func (s *Service) runWrite(ctx context.Context, actor access.Actor, issueID, cli
 	if err != nil {
 		return api.Issue{}, err
 	}
-	if len(streamEvents) > 0 {
-		s.Events.Publish(streamEvents...)
-	}
+	s.Events.Publish(streamEvents...)
 	return issue, nil
+}
+
+// runQueuedWrite is runWrite for an action that a phone can queue. It passes write the actor's scope
+// at actionTime. Someone who has since left the issue's centre gets a reply without its later notes.
+func (s *Service) runQueuedWrite(
+	ctx context.Context, actor access.Actor, issueID, clientID uuid.UUID, actionTime time.Time,
+	write func(tx *gorm.DB, author access.Actor) ([]eventstream.Event, error),
+) (api.Issue, error) {
+	author, err := access.IncludeFormerCentres(s.DB.WithContext(ctx), actor, actionTime, s.Now())
+	if err != nil {
+		return api.Issue{}, err
+	}
+	issue, err := s.runWrite(ctx, author, issueID, clientID, func(tx *gorm.DB) ([]eventstream.Event, error) {
+		return write(tx, author)
+	})
+	if !actor.CanSeeCentre(issue.OrgID, issue.CentreID) {
+		issue.Events, issue.ResolutionNote = nil, nil
+	}
+	return issue, err
 }
 
 // lockIssue returns an issue in the actor's scope, and holds other writers until tx ends.

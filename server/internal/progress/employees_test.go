@@ -134,8 +134,7 @@ func createMovedEmployee(server *apitest.Server) apitest.Team {
 	millYard := server.CreateCentre(team.Organisation, "Mill Yard", "Asia/Kolkata")
 	server.AssignTaskSet(taskSet, millYard, nil)
 	server.CompleteFirstTasks(team.Staff, 1)
-	body := map[string]any{"clientId": uuid.New(), "centreIds": []uuid.UUID{millYard.ID}}
-	server.As(team.Admin).Patch("/admin/users/"+team.Staff.ID.String(), body).RequireStatus(http.StatusOK)
+	server.MoveUser(team, team.Staff, millYard)
 	return team
 }
 

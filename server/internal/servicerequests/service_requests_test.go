@@ -47,14 +47,8 @@ func listDescriptions(client *apitest.Client, query string) ([]string, api.Servi
 	return descriptions, list
 }
 
-func setUpTeam(t *testing.T) (*apitest.Server, apitest.Team, *apitest.Client) {
-	server := apitest.NewServer(t)
-	team := server.CreateTeam()
-	return server, team, server.As(team.Staff)
-}
-
 func TestCreateNamesEveryBadField(t *testing.T) {
-	_, team, staff := setUpTeam(t)
+	_, team, staff := apitest.StartTeam(t)
 	body := buildInput(team.Centre, strings.Repeat("a", 501), now)
 	body.Requester = " "
 
@@ -64,7 +58,7 @@ func TestCreateNamesEveryBadField(t *testing.T) {
 }
 
 func TestCreateAlertsOtherActiveStaffOnce(t *testing.T) {
-	server, team, staff := setUpTeam(t)
+	server, team, staff := apitest.StartTeam(t)
 	colleague := server.CreateUser(team.Organisation, api.RoleStaff, "Ravi", team.Centre)
 	disabledUser := server.CreateUser(team.Organisation, api.RoleStaff, "Dev", team.Centre)
 	server.Exec("UPDATE users SET active = false WHERE id = ?", disabledUser.ID)
@@ -79,7 +73,7 @@ func TestCreateAlertsOtherActiveStaffOnce(t *testing.T) {
 }
 
 func TestWritesNotifyColleagues(t *testing.T) {
-	server, team, staff := setUpTeam(t)
+	server, team, staff := apitest.StartTeam(t)
 	stream := server.OpenStream(server.CreateUser(team.Organisation, api.RoleStaff, "Ravi", team.Centre))
 
 	request := createRequest(staff, team.Centre, "Tea", now)
@@ -89,7 +83,7 @@ func TestWritesNotifyColleagues(t *testing.T) {
 }
 
 func TestReopenClearsDoneAt(t *testing.T) {
-	_, team, staff := setUpTeam(t)
+	_, team, staff := apitest.StartTeam(t)
 	request := createRequest(staff, team.Centre, "Tea", now.Add(-time.Hour))
 
 	done := setStatus(staff, request, buildChange(api.RequestStatusDone, now.Add(-time.Minute)))
@@ -100,7 +94,7 @@ func TestReopenClearsDoneAt(t *testing.T) {
 }
 
 func TestOlderChangeLoses(t *testing.T) {
-	server, team, staff := setUpTeam(t)
+	server, team, staff := apitest.StartTeam(t)
 	request := createRequest(staff, team.Centre, "Tea", now.Add(-time.Hour))
 	done := setStatus(staff, request, buildChange(api.RequestStatusDone, now))
 
@@ -108,7 +102,7 @@ func TestOlderChangeLoses(t *testing.T) {
 }
 
 func TestChangeBeforeCreationAppliesAtCreation(t *testing.T) {
-	_, team, staff := setUpTeam(t)
+	_, team, staff := apitest.StartTeam(t)
 	request := createRequest(staff, team.Centre, "Tea", now)
 
 	done := setStatus(staff, request, buildChange(api.RequestStatusDone, now.Add(-time.Minute)))
@@ -117,7 +111,7 @@ func TestChangeBeforeCreationAppliesAtCreation(t *testing.T) {
 }
 
 func TestReplayOfFutureChangeDoesNotWinAgain(t *testing.T) {
-	server, team, staff := setUpTeam(t)
+	server, team, staff := apitest.StartTeam(t)
 	request := createRequest(staff, team.Centre, "Tea", now)
 	futureChange := buildChange(api.RequestStatusDone, now.Add(time.Hour))
 	setStatus(staff, request, futureChange)
@@ -128,7 +122,7 @@ func TestReplayOfFutureChangeDoesNotWinAgain(t *testing.T) {
 }
 
 func TestOutsidersGetNotFound(t *testing.T) {
-	server, team, staff := setUpTeam(t)
+	server, team, staff := apitest.StartTeam(t)
 	request := createRequest(staff, team.Centre, "Tea", now)
 	otherCentre := server.CreateCentre(team.Organisation, "Lake View", "Asia/Kolkata")
 
@@ -157,7 +151,7 @@ func createRequestsAtTwoCentres(server *apitest.Server, team apitest.Team) *apit
 }
 
 func TestListPagesOpenFirstThenNewestFirst(t *testing.T) {
-	server, team, _ := setUpTeam(t)
+	server, team, _ := apitest.StartTeam(t)
 	admin := createRequestsAtTwoCentres(server, team)
 
 	firstDescriptions, firstPage := listDescriptions(admin, "?limit=2")
@@ -169,7 +163,7 @@ func TestListPagesOpenFirstThenNewestFirst(t *testing.T) {
 }
 
 func TestCountsFollowCentreFilterAndIgnoreStatusFilter(t *testing.T) {
-	server, team, _ := setUpTeam(t)
+	server, team, _ := apitest.StartTeam(t)
 	admin := createRequestsAtTwoCentres(server, team)
 
 	descriptions, list := listDescriptions(admin, "?status=done&centreId="+team.Centre.ID.String())

@@ -38,8 +38,13 @@ func (s *Service) CreateServiceRequest(ctx context.Context, actor access.Actor, 
 		return api.ServiceRequest{}, err
 	}
 
+	db := s.DB.WithContext(ctx)
+	actor, err := access.IncludeFormerCentres(db, actor, createdAt, s.Now())
+	if err != nil {
+		return api.ServiceRequest{}, err
+	}
 	var alertEvents []eventstream.Event
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = db.Transaction(func(tx *gorm.DB) error {
 		isReplay, err := idempotency.Claim(tx, actor.UserID, body.ClientID)
 		if err != nil || isReplay {
 			return err
@@ -65,16 +70,21 @@ func (s *Service) CreateServiceRequest(ctx context.Context, actor access.Actor, 
 func (s *Service) SetServiceRequestStatus(
 	ctx context.Context, actor access.Actor, requestID uuid.UUID, body api.ServiceRequestStatusInput,
 ) (api.ServiceRequest, error) {
+	db := s.DB.WithContext(ctx)
+	changedAt := input.CapActionTime(body.ChangedAt, s.Now())
+	actor, err := access.IncludeFormerCentres(db, actor, changedAt, s.Now())
+	if err != nil {
+		return api.ServiceRequest{}, err
+	}
 	// The scope is checked before Claim, so that a rejected write can be retried with its clientId.
 	request, err := s.GetServiceRequest(ctx, actor, requestID)
 	if err != nil {
 		return api.ServiceRequest{}, err
 	}
-	changedAt := input.CapActionTime(body.ChangedAt, s.Now())
 	if changedAt.Before(request.CreatedAt) {
 		changedAt = request.CreatedAt
 	}
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = db.Transaction(func(tx *gorm.DB) error {
 		if isReplay, err := idempotency.Claim(tx, actor.UserID, body.ClientID); err != nil || isReplay {
 			return err
 		}

@@ -1,7 +1,6 @@
 package tasks_test
 
 import (
-	"net/http"
 	"testing"
 	"time"
 
@@ -45,13 +44,6 @@ func (f fixture) sendCompletionWithPhoto(task api.DailyTask, completedAt time.Ti
 
 func (f fixture) sendPhoto(task api.DailyTask, attachedAt time.Time, photoKey uuid.UUID) apitest.Response {
 	return f.staff.Put(getTaskPath(task)+"/photo", api.TaskPhotoInput{ClientID: uuid.New(), AttachedAt: attachedAt, PhotoKey: photoKey})
-}
-
-// moveStaff moves the staff member and their assignments, as an admin's edit does.
-func (f fixture) moveStaff(centre model.Centre) {
-	f.As(f.team.Admin).Patch("/admin/users/"+f.team.Staff.ID.String(), api.UserUpdateInput{
-		ClientID: uuid.New(), CentreIDs: []uuid.UUID{centre.ID},
-	}).RequireStatus(http.StatusOK)
 }
 
 func getTaskPath(task api.DailyTask) string { return "/tasks/" + task.ID.String() }

@@ -18,7 +18,7 @@ func TestMoveTakesPendingTasksAndLeavesDoneOnes(t *testing.T) {
 	newCentre := f.CreateCentre(f.team.Organisation, "Lakeside", "Asia/Kolkata")
 	f.staff.SendCompletion(f.staff.LoadTodayTasks()[0], apitest.StartTime).RequireStatus(http.StatusOK)
 
-	f.moveStaff(newCentre)
+	f.MoveUser(f.team, f.team.Staff, newCentre)
 
 	assert.Equal(t, 1, f.CountRows("daily_tasks WHERE centre_id = ? AND completed_at IS NOT NULL", f.team.Centre.ID))
 	assert.Equal(t, 3, f.CountRows("daily_tasks WHERE centre_id = ?", newCentre.ID))
@@ -30,7 +30,7 @@ func TestMoveToLaterDateRemovesTasksOfEarlierDate(t *testing.T) {
 	f.Exec("UPDATE centres SET timezone = 'America/New_York'")
 	require.Equal(t, localdate.Date("2027-01-10"), f.staff.LoadTodayTasks()[0].Date)
 
-	f.moveStaff(f.CreateCentre(f.team.Organisation, "Lakeside", "Asia/Kolkata"))
+	f.MoveUser(f.team, f.team.Staff, f.CreateCentre(f.team.Organisation, "Lakeside", "Asia/Kolkata"))
 
 	assert.Zero(t, f.CountRows("daily_progress WHERE centre_id = ?", f.team.Centre.ID))
 	assert.Equal(t, localdate.Date("2027-01-11"), f.staff.LoadTodayTasks()[0].Date)
@@ -41,7 +41,7 @@ func TestMoveToEarlierDateLeavesEndedDayUnchanged(t *testing.T) {
 	task := f.staff.LoadTodayTasks()[0]
 	f.Clock.Advance(24 * time.Hour)
 
-	f.moveStaff(f.CreateCentre(f.team.Organisation, "Hudson Yards", "America/New_York"))
+	f.MoveUser(f.team, f.team.Staff, f.CreateCentre(f.team.Organisation, "Hudson Yards", "America/New_York"))
 
 	assert.Equal(t, task, decodeTask(f.staff.Get(getTaskPath(task))))
 }
@@ -50,7 +50,7 @@ func TestCompletionQueuedBeforeMoveAcrossTimezonesIsKept(t *testing.T) {
 	f := newFixture(t, 1)
 	task := f.staff.LoadTodayTasks()[0]
 	f.Clock.Advance(4 * time.Hour)
-	f.moveStaff(f.CreateCentre(f.team.Organisation, "Hudson Yards", "America/New_York"))
+	f.MoveUser(f.team, f.team.Staff, f.CreateCentre(f.team.Organisation, "Hudson Yards", "America/New_York"))
 
 	assert.Equal(t, api.TaskStatusDone, decodeTask(f.staff.SendCompletion(task, apitest.StartTime)).Status)
 }

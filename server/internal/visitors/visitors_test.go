@@ -39,14 +39,8 @@ func listNames(client *apitest.Client, query string) ([]string, api.VisitorList)
 	return names, list
 }
 
-func setUpTeam(t *testing.T) (*apitest.Server, apitest.Team, *apitest.Client) {
-	server := apitest.NewServer(t)
-	team := server.CreateTeam()
-	return server, team, server.As(team.Staff)
-}
-
 func TestCreateVisitorTrimsTextAndUsesCentreTime(t *testing.T) {
-	_, team, staff := setUpTeam(t)
+	_, team, staff := apitest.StartTeam(t)
 	body := buildInput(team.Centre, "  Priya Menon ", now.Add(-9*time.Hour))
 	body.Company = new(" Acme ")
 
@@ -58,20 +52,20 @@ func TestCreateVisitorTrimsTextAndUsesCentreTime(t *testing.T) {
 }
 
 func TestCreateVisitorRejectsBadName(t *testing.T) {
-	_, team, staff := setUpTeam(t)
+	_, team, staff := apitest.StartTeam(t)
 
 	staff.Post("/visitors", buildInput(team.Centre, " ", now)).RequireFieldError("name", api.FieldErrorRequired)
 	staff.Post("/visitors", buildInput(team.Centre, strings.Repeat("क", 81), now)).RequireFieldError("name", api.FieldErrorTooLong)
 }
 
 func TestCreateVisitorCapsFutureTime(t *testing.T) {
-	_, team, staff := setUpTeam(t)
+	_, team, staff := apitest.StartTeam(t)
 
 	assert.Equal(t, now, createVisitor(staff, team.Centre, "Priya", now.Add(48*time.Hour)).TimeIn.UTC())
 }
 
 func TestConcurrentReplaysCreateOneVisitor(t *testing.T) {
-	server, team, staff := setUpTeam(t)
+	server, team, staff := apitest.StartTeam(t)
 	body := buildInput(team.Centre, "Priya", now)
 
 	var group sync.WaitGroup
@@ -84,7 +78,7 @@ func TestConcurrentReplaysCreateOneVisitor(t *testing.T) {
 }
 
 func TestCreateVisitorRejectsAnotherUsersClientID(t *testing.T) {
-	server, team, staff := setUpTeam(t)
+	server, team, staff := apitest.StartTeam(t)
 	body := buildInput(team.Centre, "Priya", now)
 	staff.Post("/visitors", body).RequireStatus(http.StatusOK)
 
@@ -92,7 +86,7 @@ func TestCreateVisitorRejectsAnotherUsersClientID(t *testing.T) {
 }
 
 func TestCheckOutTime(t *testing.T) {
-	_, team, staff := setUpTeam(t)
+	_, team, staff := apitest.StartTeam(t)
 	timeIn, earlier, later := now.Add(-time.Hour), now.Add(-20*time.Minute), now.Add(-10*time.Minute)
 	testCases := map[string]struct {
 		timesOut        []time.Time
@@ -113,7 +107,7 @@ func TestCheckOutTime(t *testing.T) {
 }
 
 func TestOutsidersGetNotFound(t *testing.T) {
-	server, team, staff := setUpTeam(t)
+	server, team, staff := apitest.StartTeam(t)
 	visitor := createVisitor(staff, team.Centre, "Priya", now)
 	otherCentre := server.CreateCentre(team.Organisation, "Lake View", "Asia/Kolkata")
 
@@ -137,7 +131,7 @@ func createTwoDaysOfVisitors(client *apitest.Client, centre model.Centre) {
 }
 
 func TestTodayListsEarlierVisitorsWhoAreNotCheckedOut(t *testing.T) {
-	_, team, staff := setUpTeam(t)
+	_, team, staff := apitest.StartTeam(t)
 	createTwoDaysOfVisitors(staff, team.Centre)
 
 	for _, query := range []string{"", "?date=2027-01-11"} {
@@ -148,7 +142,7 @@ func TestTodayListsEarlierVisitorsWhoAreNotCheckedOut(t *testing.T) {
 }
 
 func TestEarlierDateListsOnlyItsVisitors(t *testing.T) {
-	server, team, staff := setUpTeam(t)
+	server, team, staff := apitest.StartTeam(t)
 	createTwoDaysOfVisitors(staff, team.Centre)
 
 	names, _ := listNames(server.As(team.Manager), "?date=2027-01-10")
@@ -157,7 +151,7 @@ func TestEarlierDateListsOnlyItsVisitors(t *testing.T) {
 }
 
 func TestAllCentresUsesEachCentresCurrentDate(t *testing.T) {
-	server, team, _ := setUpTeam(t)
+	server, team, _ := apitest.StartTeam(t)
 	admin := server.As(team.Admin)
 	newYork := server.CreateCentre(team.Organisation, "Hudson", "America/New_York")
 	checkOut(admin, createVisitor(admin, newYork, "New York", now), now).RequireStatus(http.StatusOK)
@@ -170,7 +164,7 @@ func TestAllCentresUsesEachCentresCurrentDate(t *testing.T) {
 }
 
 func TestListVisitorsPagesAcrossBothGroups(t *testing.T) {
-	_, team, staff := setUpTeam(t)
+	_, team, staff := apitest.StartTeam(t)
 	createTwoDaysOfVisitors(staff, team.Centre)
 
 	_, firstPage := listNames(staff, "?limit=2")
@@ -182,7 +176,7 @@ func TestListVisitorsPagesAcrossBothGroups(t *testing.T) {
 }
 
 func TestWritesNotifyColleagues(t *testing.T) {
-	server, team, staff := setUpTeam(t)
+	server, team, staff := apitest.StartTeam(t)
 	stream := server.OpenStream(team.Manager)
 
 	visitor := createVisitor(staff, team.Centre, "Priya", now)
@@ -192,7 +186,7 @@ func TestWritesNotifyColleagues(t *testing.T) {
 }
 
 func TestCreateVisitorSucceedsWithoutRedis(t *testing.T) {
-	server, team, staff := setUpTeam(t)
+	server, team, staff := apitest.StartTeam(t)
 	server.Redis.Close()
 
 	assert.Equal(t, "Priya", createVisitor(staff, team.Centre, "Priya", now).Name)

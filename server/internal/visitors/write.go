@@ -35,7 +35,11 @@ func (s *Service) CreateVisitor(ctx context.Context, actor access.Actor, body ap
 	}
 
 	db := s.DB.WithContext(ctx)
-	err := db.Transaction(func(tx *gorm.DB) error {
+	actor, err := access.IncludeFormerCentres(db, actor, visitor.TimeIn, s.Now())
+	if err != nil {
+		return api.Visitor{}, err
+	}
+	err = db.Transaction(func(tx *gorm.DB) error {
 		if isReplay, err := idempotency.Claim(tx, actor.UserID, body.ClientID); err != nil || isReplay {
 			return err
 		}
@@ -62,8 +66,13 @@ func (s *Service) CheckOutVisitor(
 	ctx context.Context, actor access.Actor, visitorID uuid.UUID, body api.VisitorCheckOutInput,
 ) (api.Visitor, error) {
 	db := s.DB.WithContext(ctx)
-	timeOut := gorm.Expr("greatest(time_in, ?)", input.CapActionTime(body.TimeOut, s.Now()))
-	err := db.Exec(`
+	actionTime := input.CapActionTime(body.TimeOut, s.Now())
+	actor, err := access.IncludeFormerCentres(db, actor, actionTime, s.Now())
+	if err != nil {
+		return api.Visitor{}, err
+	}
+	timeOut := gorm.Expr("greatest(time_in, ?)", actionTime)
+	err = db.Exec(`
 		UPDATE visitors SET time_out = ?, version = version + 1
 		WHERE id = ? AND ? AND (time_out IS NULL OR time_out > ?)`,
 		timeOut, visitorID, actor.CentreScope("centre_id"), timeOut,
