@@ -1,14 +1,17 @@
 CREATE TABLE centre_days (
-    centre_id uuid NOT NULL REFERENCES centres,
-    date      date NOT NULL,
-    timezone  text NOT NULL,
-    starts_at timestamptz NOT NULL,
-    ends_at   timestamptz NOT NULL CHECK (ends_at >= starts_at),
+    centre_id  uuid NOT NULL REFERENCES centres,
+    date       date NOT NULL,
+    timezone   text NOT NULL,
+    starts_at  timestamptz NOT NULL,
+    ends_at    timestamptz NOT NULL CHECK (ends_at >= starts_at),
     -- The tasks of all of the centre's staff exist for this date.
-    generated boolean NOT NULL DEFAULT false,
+    generated  boolean NOT NULL DEFAULT false,
+    -- This date's daily_template_counts rows are current.
+    summarised boolean NOT NULL DEFAULT false,
     PRIMARY KEY (centre_id, date)
 );
 CREATE INDEX ON centre_days (centre_id, ends_at);
+CREATE INDEX ON centre_days (ends_at) WHERE NOT summarised;
 
 CREATE TABLE daily_tasks (
     id                   uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -74,3 +77,15 @@ CREATE TABLE daily_progress (
     CHECK (done_count BETWEEN 0 AND total_count)
 );
 CREATE INDEX ON daily_progress (user_id, date);
+
+-- Counts of an ended day's daily_tasks rows that are neither excused nor removed.
+-- They are valid only while the day is summarised.
+CREATE TABLE daily_template_counts (
+    centre_id    uuid NOT NULL,
+    date         date NOT NULL,
+    template_id  uuid NOT NULL REFERENCES task_templates,
+    missed_count integer NOT NULL,
+    total_count  integer NOT NULL,
+    PRIMARY KEY (centre_id, date, template_id),
+    FOREIGN KEY (centre_id, date) REFERENCES centre_days
+);

@@ -68,7 +68,7 @@ func ApplyTimezone(tx *gorm.DB, centre model.Centre, now time.Time) error {
 
 	err = tx.Clauses(clause.OnConflict{
 		Columns:   []clause.Column{{Name: "centre_id"}, {Name: "date"}},
-		DoUpdates: clause.AssignmentColumns([]string{"timezone", "starts_at", "ends_at", "generated"}),
+		DoUpdates: clause.AssignmentColumns([]string{"timezone", "starts_at", "ends_at", "generated", "summarised"}),
 	}).Create(days).Error
 	if err != nil {
 		return fmt.Errorf("apply time zone %q to centre %s: %w", centre.Timezone, centre.ID, err)

@@ -11,12 +11,13 @@ import (
 
 // CentreDay is a row of centre_days.
 type CentreDay struct {
-	CentreID  uuid.UUID
-	Date      localdate.Date
-	Timezone  string
-	StartsAt  time.Time
-	EndsAt    time.Time
-	Generated bool
+	CentreID   uuid.UUID
+	Date       localdate.Date
+	Timezone   string
+	StartsAt   time.Time
+	EndsAt     time.Time
+	Generated  bool
+	Summarised bool
 }
 
 // DailyTask is a row of daily_tasks.

@@ -111,7 +111,7 @@ func listAreas(db *gorm.DB, centre api.CentreProgress) ([]api.AreaProgress, erro
 		FROM daily_tasks task
 		WHERE centre_id = ? AND date = ? AND `+tasks.CountedCondition+`
 		GROUP BY area
-		ORDER BY array_position(ARRAY['washrooms', 'pantry', 'common_areas', 'soft_services'], CAST(area AS text))`,
+		ORDER BY `+tasks.AreaOrder,
 		centre.ID, centre.Date).Scan(&areas).Error
 	if err != nil {
 		return nil, fmt.Errorf("count tasks by area at centre %s: %w", centre.ID, err)

@@ -86,13 +86,17 @@ func listDays(db *gorm.DB, scope scope) ([]api.DayProgress, error) {
 func listMostMissedTasks(db *gorm.DB, scope scope) ([]api.MissedTask, error) {
 	missedTasks := []api.MissedTask{}
 	err := db.Raw(`
+		WITH day AS (SELECT centre_id, date, summarised FROM centre_days day WHERE ? AND day.ends_at <= ?)
 		SELECT counts.*, template.title, template.area
 		FROM (
-			SELECT task.template_id, count(*) - count(task.completed_at) AS missed_count, count(*) AS total_count
-			FROM centre_days day
-			JOIN daily_tasks task USING (centre_id, date)
-			WHERE ? AND day.ends_at <= ? AND task.date BETWEEN ? AND ? AND NOT task.excused AND task.removed_at IS NULL
-			GROUP BY task.template_id
+			SELECT template_id, sum(missed_count) AS missed_count, sum(total_count) AS total_count
+			FROM (
+				SELECT template_id, missed_count, total_count
+				FROM day JOIN daily_template_counts USING (centre_id, date) WHERE day.summarised AND date BETWEEN ? AND ?
+				UNION ALL
+				SELECT counted.* FROM day, LATERAL (`+tasks.TemplateCountsQuery+`) counted WHERE NOT day.summarised
+			) day_counts
+			GROUP BY template_id
 		) counts
 		JOIN task_templates template ON template.id = counts.template_id
 		WHERE missed_count > 0

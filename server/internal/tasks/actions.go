@@ -131,6 +131,12 @@ func saveAction(tx *gorm.DB, actor access.Actor, stored taskRow, action model.Ta
 	if err != nil {
 		return stored, fmt.Errorf("save %s action on task %s: %w", action.Type, task.ID, err)
 	}
+	hasDayEnded := !action.ReceivedAt.Before(stored.EndsAt)
+	if hasDayEnded {
+		if err := invalidateSummary(tx, task); err != nil {
+			return stored, err
+		}
+	}
 
 	userIDs := database.UUIDArray{task.UserID}
 	if isCounted(task) != isCounted(stored.DailyTask) {
@@ -140,7 +146,7 @@ func saveAction(tx *gorm.DB, actor access.Actor, stored taskRow, action model.Ta
 	}
 	// A task that is pending again takes the edits that it skipped while it was done or soft-deleted.
 	needsSync := task.CompletedAt == nil && (stored.CompletedAt != nil || task.RemovedAt != stored.RemovedAt)
-	if needsSync && action.ReceivedAt.Before(stored.EndsAt) {
+	if needsSync && !hasDayEnded {
 		if _, err := SyncDailyTasks(tx, userIDs, nil, action.ReceivedAt); err != nil {
 			return stored, err
 		}

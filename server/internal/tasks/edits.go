@@ -76,7 +76,9 @@ func ApplyAbsence(tx *gorm.DB, organisationID uuid.UUID, absence model.Absence) 
 			UPDATE daily_tasks slot SET excused = NOT excused, version = version + 1
 			WHERE user_id = ANY(CAST(@userIDs AS uuid[])) AND date BETWEEN @startDate AND @endDate
 				AND excused <> `+isSlotExcused+`
-			RETURNING centre_id
+			RETURNING centre_id, date
+		), invalidated AS (
+			UPDATE centre_days SET summarised = false WHERE (centre_id, date) IN (SELECT centre_id, date FROM updated)
 		)
 		SELECT centre_id FROM updated
 		UNION SELECT centre_id FROM centre_members WHERE user_id = ANY(CAST(@userIDs AS uuid[]))`,

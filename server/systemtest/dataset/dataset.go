@@ -19,6 +19,7 @@ import (
 	"gorm.io/gorm"
 
 	"walkround/server/internal/localdate"
+	"walkround/server/internal/tasks"
 )
 
 const (
@@ -105,6 +106,12 @@ func Load(ctx context.Context, db *gorm.DB, size Size) error {
 		group.Go(func() error { return runScript(groupContext, db, "day.sql", dayValues) })
 	}
 	if err := group.Wait(); err != nil {
+		return err
+	}
+	if err := db.WithContext(ctx).Exec("ANALYZE").Error; err != nil {
+		return err
+	}
+	if err := (&tasks.Service{DB: db, Now: time.Now}).SummariseEndedDays(ctx); err != nil {
 		return err
 	}
 	return db.WithContext(ctx).Exec("VACUUM (ANALYZE)").Error
