@@ -17,6 +17,7 @@ import (
 const (
 	TypeSendMail              = "SendMail"
 	TypeGenerateDailyTasks    = "GenerateDailyTasks"
+	TypeSummariseEndedDays    = "SummariseEndedDays"
 	TypeSendOverdueAlerts     = "SendOverdueAlerts"
 	TypeDeleteOrphanedMedia   = "DeleteOrphanedMedia"
 	TypeDeleteExpiredAuthRows = "DeleteExpiredAuthRows"

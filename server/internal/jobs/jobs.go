@@ -52,6 +52,7 @@ func (r *Runner) listPeriodicJobs() []periodicJob {
 	return []periodicJob{
 		{jobqueue.TypeGenerateDailyTasks, "* * * * *", r.Tasks.GenerateDailyTasks},
 		{jobqueue.TypeSendOverdueAlerts, "* * * * *", r.Progress.SendOverdueAlerts},
+		{jobqueue.TypeSummariseEndedDays, "*/5 * * * *", r.Tasks.SummariseEndedDays},
 		{jobqueue.TypeDeleteOrphanedMedia, "*/5 * * * *", r.Media.DeleteOrphanedMedia},
 		{jobqueue.TypeDeleteExpiredAuthRows, "*/15 * * * *", r.Auth.DeleteExpiredRows},
 	}
