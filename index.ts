@@ -1,8 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { createElement } from 'react';
 
-import { App } from '@/App';
+import { createApp } from '@/App';
 import { nativeServices } from '@/services/nativeServices';
 
 const apiBaseUrl: unknown = Constants.expoConfig?.extra?.apiBaseUrl;
@@ -10,4 +9,4 @@ if (typeof apiBaseUrl !== 'string' || apiBaseUrl === '') {
   throw new Error('extra.apiBaseUrl is empty: set API_BASE_URL when building the app');
 }
 
-registerRootComponent(() => createElement(App, { services: nativeServices, apiBaseUrl }));
+registerRootComponent(createApp({ services: nativeServices, apiBaseUrl }));

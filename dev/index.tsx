@@ -3,7 +3,7 @@ import './browserPatches';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
-import { App } from '@/App';
+import { createApp } from '@/App';
 import { nativeServices } from '@/services/nativeServices';
 
 import logins from './accounts.json';
@@ -16,8 +16,4 @@ const testLogins = logins.accounts.map((account) => ({
   organisationCode: logins.organisationCode,
 }));
 
-function DevApp() {
-  return <App services={services} apiBaseUrl={getApiBaseUrl()} testLogins={testLogins} />;
-}
-
-registerRootComponent(DevApp);
+registerRootComponent(createApp({ services, apiBaseUrl: getApiBaseUrl(), testLogins }));

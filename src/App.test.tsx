@@ -1,10 +1,10 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
-import { advanceTime, createTestApp, renderScreen } from '@/test';
+import { advanceTime, buildChecklist, buildDailyTask, createTestApp, renderScreen } from '@/test';
 import { testBaseUrl } from '@/test/fakeNetwork';
 
-import { App } from './App';
+import { createApp } from './App';
 
 it('keeps the splash screen until the stored session is loaded, then shows its tabs', async () => {
   const { services } = createTestApp();
@@ -12,7 +12,8 @@ it('keeps the splash screen until the stored session is loaded, then shows its t
   getItem.mockImplementation(
     (key) => new Promise((resolve) => setTimeout(resolve, 1000, values.get(key) ?? null)),
   );
-  render(<App services={services} apiBaseUrl={testBaseUrl} />);
+  const App = createApp({ services, apiBaseUrl: testBaseUrl });
+  render(<App />);
   await advanceTime(500);
   expect(SplashScreen.hide).not.toHaveBeenCalled();
 
@@ -20,6 +21,22 @@ it('keeps the splash screen until the stored session is loaded, then shows its t
 
   expect(SplashScreen.hide).toHaveBeenCalled();
   expect(screen.getByRole('tab', { name: /Today/ })).toBeOnTheScreen();
+});
+
+it('keeps an unstored tick when Android recreates the activity', async () => {
+  const checklist = buildChecklist([buildDailyTask({ title: 'Mop floors' })]);
+  const { services, network } = createTestApp({ routes: { 'GET /tasks/today': checklist } });
+  const App = createApp({ services, apiBaseUrl: testBaseUrl });
+  const { unmount } = render(<App />);
+  await advanceTime(500);
+  const checkbox = await screen.findByRole('checkbox', { name: 'Mop floors' });
+  network.isOffline = true;
+  fireEvent.press(checkbox);
+
+  unmount();
+  render(<App />);
+
+  expect(await screen.findByText('1 of 1 done')).toBeOnTheScreen();
 });
 
 it('offers a retry when a screen throws', async () => {

@@ -1,7 +1,6 @@
 import '@/i18n';
 
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
 
 import type { TestLogin } from '@/features/session';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -12,24 +11,25 @@ import { AppProviders } from './AppProviders';
 
 void SplashScreen.preventAutoHideAsync();
 
-interface AppProps {
+interface AppOptions {
   services: Services;
   apiBaseUrl: string;
   testLogins?: readonly TestLogin[];
 }
 
-export function App({ services, apiBaseUrl, testLogins }: AppProps) {
-  const [runtime] = useState(() => createAppRuntime(services, apiBaseUrl));
+/**
+ * Starts the store and returns the root component. Android remounts that component whenever it
+ * recreates the activity, and a second store would overwrite the stored outbox of the first.
+ */
+export function createApp({ services, apiBaseUrl, testLogins }: AppOptions) {
+  const runtime = createAppRuntime(services, apiBaseUrl);
+  void runtime.start(new AbortController().signal);
 
-  useEffect(() => {
-    const controller = new AbortController();
-    void runtime.start(controller.signal);
-    return () => controller.abort();
-  }, [runtime]);
-
-  return (
-    <AppProviders runtime={runtime} testLogins={testLogins}>
-      <RootNavigator />
-    </AppProviders>
-  );
+  return function App() {
+    return (
+      <AppProviders runtime={runtime} testLogins={testLogins}>
+        <RootNavigator />
+      </AppProviders>
+    );
+  };
 }

@@ -12,7 +12,7 @@ interface TestLoginButtonsProps {
   onSelect: (login: TestLogin) => void;
 }
 
-/** Renders nothing unless the entry point hands logins to App. */
+/** Renders nothing unless the entry point hands logins to createApp. */
 export function TestLoginButtons({ disabled, onSelect }: TestLoginButtonsProps) {
   const { t } = useTranslation(['auth', 'common']);
   const logins = useTestLogins();

@@ -6,7 +6,7 @@ export interface TestLogin extends LoginInput {
   role: string;
 }
 
-/** Empty unless the entry point hands logins to App. */
+/** Empty unless the entry point hands logins to createApp. */
 export const TestLoginsContext = createContext<readonly TestLogin[]>([]);
 
 export function useTestLogins(): readonly TestLogin[] {
