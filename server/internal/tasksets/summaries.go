@@ -19,8 +19,8 @@ func (s *Service) ListTaskSets(ctx context.Context, actor access.Actor) (api.Tas
 		return api.TaskSetList{}, err
 	}
 	db := s.DB.WithContext(ctx)
-	var taskSets []model.TaskSet
-	if err := queryTaskSets(db, actor).Order("lower(name), id").Find(&taskSets).Error; err != nil {
+	var taskSets []taskSetRow
+	if err := queryTaskSetRows(db, actor, s.Now()).Order("lower(name), id").Find(&taskSets).Error; err != nil {
 		return api.TaskSetList{}, fmt.Errorf("list task sets: %w", err)
 	}
 	taskSetIDs := queryTaskSets(db, actor).Select("id")
@@ -43,7 +43,7 @@ func (s *Service) ListTaskSets(ctx context.Context, actor access.Actor) (api.Tas
 
 	var assignments []model.Assignment
 	err = queryCurrentAssignments(db, s.Now()).Select("task_set_id, centre_id, user_id, weekdays").
-		Where("task_set_id IN (?)", taskSetIDs).Find(&assignments).Error
+		Where("task_set_id IN (?)", taskSetIDs).Where(actor.CentreScope("centre_id")).Find(&assignments).Error
 	if err != nil {
 		return api.TaskSetList{}, fmt.Errorf("list assignments: %w", err)
 	}
@@ -54,15 +54,15 @@ func (s *Service) ListTaskSets(ctx context.Context, actor access.Actor) (api.Tas
 
 	list := api.TaskSetList{Items: make([]api.TaskSetSummary, len(taskSets))}
 	for index, taskSet := range taskSets {
-		list.Items[index] = buildSummary(actor, taskSet, areaCountsBySet[taskSet.ID], assignmentsBySet[taskSet.ID])
+		list.Items[index] = buildSummary(taskSet, areaCountsBySet[taskSet.ID], assignmentsBySet[taskSet.ID])
 	}
 	return list, nil
 }
 
-func buildSummary(actor access.Actor, taskSet model.TaskSet, areaCounts []api.AreaCount, assignments []model.Assignment) api.TaskSetSummary {
+func buildSummary(taskSet taskSetRow, areaCounts []api.AreaCount, assignments []model.Assignment) api.TaskSetSummary {
 	summary := api.TaskSetSummary{
 		ID: taskSet.ID, Name: taskSet.Name, Version: taskSet.Version, UpdatedAt: taskSet.UpdatedAt.UTC(),
-		CanEdit: canEdit(actor, assignments), AreaCounts: append([]api.AreaCount{}, areaCounts...), Weekdays: api.Weekdays{},
+		CanEdit: taskSet.CanEdit, AreaCounts: append([]api.AreaCount{}, areaCounts...), Weekdays: api.Weekdays{},
 	}
 	for _, areaCount := range areaCounts {
 		summary.TaskCount += areaCount.TaskCount
@@ -70,9 +70,6 @@ func buildSummary(actor access.Actor, taskSet model.TaskSet, areaCounts []api.Ar
 
 	wholeCentreIDs, personIDs := map[uuid.UUID]bool{}, map[uuid.UUID]bool{}
 	for _, assignment := range assignments {
-		if !actor.CanSeeCentre(actor.OrganisationID, assignment.CentreID) {
-			continue
-		}
 		if assignment.UserID == nil {
 			wholeCentreIDs[assignment.CentreID] = true
 		} else {

@@ -3,7 +3,6 @@ package tasksets
 import (
 	"context"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -24,7 +23,7 @@ func (s *Service) GetTaskSet(ctx context.Context, actor access.Actor, taskSetID 
 	}
 	// The version is read first: if a save commits in between, the caller's next save is a conflict.
 	db := s.DB.WithContext(ctx)
-	taskSet, assignments, err := loadAssignedTaskSet(db, actor, taskSetID, s.Now())
+	taskSet, err := loadTaskSetRow(db, actor, taskSetID, s.Now())
 	if err != nil {
 		return api.TaskSet{}, err
 	}
@@ -35,7 +34,7 @@ func (s *Service) GetTaskSet(ctx context.Context, actor access.Actor, taskSetID 
 
 	result := api.TaskSet{
 		ID: taskSet.ID, OrgID: taskSet.OrganisationID, Name: taskSet.Name, Version: taskSet.Version,
-		UpdatedAt: taskSet.UpdatedAt.UTC(), CanEdit: canEdit(actor, assignments),
+		UpdatedAt: taskSet.UpdatedAt.UTC(), CanEdit: taskSet.CanEdit,
 		Templates: make([]api.TaskTemplate, len(templates)),
 	}
 	for index, template := range templates {
@@ -154,18 +153,33 @@ func loadAssignedTaskSet(db *gorm.DB, actor access.Actor, taskSetID uuid.UUID, n
 }
 
 func loadEditableTaskSet(tx *gorm.DB, actor access.Actor, taskSetID uuid.UUID, now time.Time) (model.TaskSet, []model.Assignment, error) {
-	taskSet, assignments, err := loadAssignedTaskSet(tx, actor, taskSetID, now)
-	if err == nil && !canEdit(actor, assignments) {
+	row, err := loadTaskSetRow(tx, actor, taskSetID, now)
+	if err == nil && !row.CanEdit {
 		err = apperror.New(api.ErrorCodeTaskSetAssignedElsewhere, "task set %s is assigned outside the caller's centres", taskSetID)
 	}
-	return taskSet, assignments, err
+	if err != nil {
+		return model.TaskSet{}, nil, err
+	}
+	return loadAssignedTaskSet(tx, actor, taskSetID, now)
 }
 
-// canEdit reports whether all of a set's current assignments are in the actor's scope.
-func canEdit(actor access.Actor, assignments []model.Assignment) bool {
-	return !slices.ContainsFunc(assignments, func(assignment model.Assignment) bool {
-		return !actor.CanSeeCentre(actor.OrganisationID, assignment.CentreID)
-	})
+type taskSetRow struct {
+	model.TaskSet
+	// CanEdit is true if all of the set's current assignments are in the actor's scope.
+	CanEdit bool
+}
+
+// queryTaskSetRows is queryTaskSets for taskSetRows.
+func queryTaskSetRows(db *gorm.DB, actor access.Actor, now time.Time) *gorm.DB {
+	assignmentsElsewhere := queryCurrentAssignments(db, now).Select("1").
+		Where("assignment.task_set_id = task_sets.id AND NOT ( ? )", actor.CentreScope("assignment.centre_id"))
+	return queryTaskSets(db, actor).Select("task_sets.*, NOT EXISTS (?) AS can_edit", assignmentsElsewhere)
+}
+
+func loadTaskSetRow(db *gorm.DB, actor access.Actor, taskSetID uuid.UUID, now time.Time) (taskSetRow, error) {
+	var row taskSetRow
+	err := queryTaskSetRows(db, actor, now).Where("id = ?", taskSetID).Take(&row).Error
+	return row, apperror.FromLookup(err, "task set")
 }
 
 func buildTaskSetsEvent(organisationID uuid.UUID) eventstream.Event {
