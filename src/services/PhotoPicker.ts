@@ -9,8 +9,8 @@ export interface PhotoPicker {
   requestCameraPermission(): Promise<boolean>;
   /** Resolves with null when the user cancels. Rejects when the picker cannot open. */
   pick(source: PhotoSource): Promise<string | null>;
-  /** Resolves with the result of a `pick` during which Android ended the process, if any. */
-  getPendingUri(): Promise<string | null>;
+  /** Resolves with the photo of an interrupted `pick` that began at device time `sinceMs`, if any. */
+  getPendingUri(sinceMs: number): Promise<string | null>;
   /** Writes an upright JPEG with a long edge of at most 1600 px and no EXIF location. */
   compress(uri: string): Promise<CompressionResult>;
   hasFile(uri: string): Promise<boolean>;

@@ -1,10 +1,17 @@
+import { reloadAppAsync } from 'expo';
+import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { nativePhotoPicker } from './nativePhotoPicker';
 
 const mockDeletedUris = [];
+const mockCachedFiles = new Set();
 
+jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
+jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
@@ -17,7 +24,19 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: { uri: 'file:///cache/' } },
-  File: jest.fn((uri) => ({ delete: () => mockDeletedUris.push(uri) })),
+  Directory: jest.fn(() => ({ exists: true, list: () => [...mockCachedFiles] })),
+  File: class {
+    constructor(uri) {
+      this.uri = uri;
+    }
+    delete() {
+      mockDeletedUris.push(this.uri);
+    }
+    move(directory) {
+      mockCachedFiles.delete(this);
+      this.uri = directory.uri + this.uri.split('/').at(-1);
+    }
+  },
 }));
 
 const pickedResult = { canceled: false, assets: [{ uri: 'file:///cache/picked.heic' }] };
@@ -34,9 +53,17 @@ function mockImage(width, height) {
     renderAsync: jest.fn(async () => image),
     release: jest.fn(),
   };
+  const source = { release: jest.fn() };
+  Image.loadAsync.mockResolvedValue(source);
   ImageManipulator.manipulate.mockReturnValue(context);
-  return { image, context };
+  return { image, context, source };
 }
+
+function addCachedFile(properties) {
+  mockCachedFiles.add(Object.assign(new File('file:///cache/ImagePicker/shot.jpg'), properties));
+}
+
+afterEach(() => mockCachedFiles.clear());
 
 describe('picking', () => {
   it.each([true, false])('reports granted = %s', async (granted) => {
@@ -67,7 +94,7 @@ describe('picking', () => {
   ])('maps the pending result %j to %s', async (result, expectedUri) => {
     ImagePicker.getPendingResultAsync.mockResolvedValue(result);
 
-    expect(await nativePhotoPicker.getPendingUri()).toBe(expectedUri);
+    expect(await nativePhotoPicker.getPendingUri(0)).toBe(expectedUri);
   });
 
   it('deletes only files in the cache', async () => {
@@ -78,7 +105,50 @@ describe('picking', () => {
   });
 });
 
+describe('recovering without a pending result', () => {
+  beforeEach(() => ImagePicker.getPendingResultAsync.mockResolvedValue(null));
+
+  it('returns the file that the camera wrote, once', async () => {
+    addCachedFile({ size: 900, lastModified: 2000 });
+
+    expect(await nativePhotoPicker.getPendingUri(1000)).toBe('file:///cache/shot.jpg');
+    expect(await nativePhotoPicker.getPendingUri(1000)).toBeNull();
+  });
+
+  it.each([
+    ['the empty file of a cancelled capture', { size: 0, lastModified: 2000 }],
+    ['a file from an earlier capture', { size: 900, lastModified: 500 }],
+  ])('ignores %s', async (_, properties) => {
+    addCachedFile(properties);
+
+    expect(await nativePhotoPicker.getPendingUri(1000)).toBeNull();
+  });
+
+  it('reloads, on Android only, while a launch is unsettled', async () => {
+    let settleLaunch;
+    ImagePicker.launchCameraAsync.mockReturnValueOnce(
+      new Promise((resolve) => (settleLaunch = resolve)),
+    );
+    const launch = nativePhotoPicker.pick('camera');
+
+    void nativePhotoPicker.getPendingUri(1000);
+
+    expect(reloadAppAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+    settleLaunch(pickedResult);
+    await launch;
+  });
+});
+
 describe('compressing', () => {
+  it('decodes the file at no more than 1600 px', async () => {
+    const { source } = mockImage(1600, 1200);
+
+    await nativePhotoPicker.compress('file:///a');
+
+    expect(Image.loadAsync).toHaveBeenCalledWith('file:///a', { maxWidth: 1600, maxHeight: 1600 });
+    expect(ImageManipulator.manipulate).toHaveBeenCalledWith(source);
+  });
+
   it.each([
     [4000, 3000, [[{ width: 1600 }]]],
     [3000, 4000, [[{ height: 1600 }]]],
@@ -95,12 +165,13 @@ describe('compressing', () => {
     expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 });
   });
 
-  it('releases the context and both bitmaps', async () => {
-    const { image, context } = mockImage(4000, 3000);
+  it('releases the context and every bitmap', async () => {
+    const { image, context, source } = mockImage(4000, 3000);
 
     await nativePhotoPicker.compress('file:///a');
 
     expect(context.release).toHaveBeenCalledTimes(1);
+    expect(source.release).toHaveBeenCalledTimes(1);
     expect(image.release).toHaveBeenCalledTimes(2);
   });
 

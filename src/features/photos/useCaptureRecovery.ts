@@ -2,6 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
 import { showToast } from '@/components/ui/showToast';
+import { selectClockSkewMs } from '@/features/connection/connectionSlice';
 import { i18n } from '@/i18n';
 import { useServices } from '@/services';
 import { useAppStore } from '@/store';
@@ -20,7 +21,8 @@ export function useCaptureRecovery(): void {
 
   useEffect(() => {
     async function recoverCapture(capture: Capture) {
-      const pickedUri = await photoPicker.getPendingUri().catch(() => null);
+      const deviceTimeMs = capture.startedAtMs - selectClockSkewMs(store.getState());
+      const pickedUri = await photoPicker.getPendingUri(deviceTimeMs).catch(() => null);
       const result = await store.dispatch(finishCapture(capture, pickedUri));
       if (capture.target.kind === 'draft' && capture.route) {
         navigation.dispatch(CommonActions.navigate(capture.route.name, capture.route.params));
