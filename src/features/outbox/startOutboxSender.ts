@@ -52,7 +52,8 @@ export function startOutboxSender(context: StoreContext): void {
         poolsByItemId.set(item.id, getPool(item));
         void store.dispatch(sendItem(item)).finally(() => {
           poolsByItemId.delete(item.id);
-          scheduleRun();
+          // No timer: Android pauses timers in the background, where an upload can finish.
+          if (!signal.aborted) sendDueItems();
         });
       }
     }
