@@ -1,5 +1,6 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import type { DeviceEvents } from './DeviceEvents';
 
@@ -12,9 +13,13 @@ export const nativeDeviceEvents: DeviceEvents = {
     return () => subscription.remove();
   },
   onNetworkChange(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) =>
-      listener(isConnected !== false),
-    );
+    let previousState: NetworkState | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android repeats the state at each change of signal strength or estimated bandwidth.
+      if (shallowEqual(state, previousState)) return;
+      previousState = state;
+      listener(state.isConnected !== false);
+    });
     return () => subscription.remove();
   },
 };
