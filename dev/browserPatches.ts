@@ -7,6 +7,7 @@ function applyBrowserPatches(): void {
 
   Object.assign(AccessibilityInfo, {
     announceForAccessibilityWithOptions: AccessibilityInfo.announceForAccessibility,
+    sendAccessibilityEvent: () => undefined,
   });
 
   // react-native-web logs an error for each BackHandler subscription.

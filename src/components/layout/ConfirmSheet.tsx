@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/theme';
 
 import { SheetModal, type SheetModalProps } from './SheetModal';
+import { SheetTitle } from './SheetTitle';
 
 interface ConfirmSheetProps extends Pick<SheetModalProps, 'visible' | 'onClose' | 'onHidden'> {
   title: string;
@@ -48,9 +49,7 @@ export function ConfirmSheet({
     <SheetModal {...sheetProps}>
       <Stack align="center">
         {icon && <IconTile icon={icon} tone={tone} size={88} round />}
-        <Text role="heading" variant="title" align="center">
-          {title}
-        </Text>
+        <SheetTitle align="center">{title}</SheetTitle>
         {body ? (
           <Text color="muted" align="center">
             {body}

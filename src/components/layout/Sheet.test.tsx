@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { renderComponent } from '@/test/renderComponent';
@@ -30,6 +30,16 @@ it('hides the screen from screen readers until the sheet closes', () => {
   pressButton('Close');
 
   expect(screen.getByText('Screen content')).toBeOnTheScreen();
+});
+
+it('moves the screen reader to the title of a sheet that opens', () => {
+  renderComponent(<ScreenWithSheet isDirty />);
+
+  pressButton('Close');
+
+  const [focusedText, eventType] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
+  expect(eventType).toBe('focus');
+  expect(screen.getByRole('heading')).toHaveTextContent(focusedText.props.children);
 });
 
 it('closes on Android back', () => {

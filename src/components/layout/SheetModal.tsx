@@ -3,7 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, use, useCallback, useEffect, useId, useRef } from 'react';
+import { type ReactNode, use, useCallback, useEffect, useId, useRef, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,8 +13,9 @@ import { spacing } from '@/theme';
 
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetBackground } from './SheetBackground';
-import { IsInSheetContext, SheetStackContext } from './sheetContexts';
+import { IsInSheetContext, IsSheetActiveContext, SheetStackContext } from './sheetContexts';
 import { SheetHandle } from './SheetHandle';
+import { SheetTitle } from './SheetTitle';
 import { useSheetPresentation } from './useSheetPresentation';
 
 const tallSnapPoints = ['90%'];
@@ -52,6 +53,8 @@ export function SheetModal({
   const sheetId = useId();
   const { topSheetId = sheetId, registerSheet } = use(SheetStackContext);
   const presentationProps = useSheetPresentation(visible, onClose, onHidden);
+  const [hasOpened, setHasOpened] = useState(false);
+  const isTopSheet = topSheetId === sheetId;
 
   // A stable callback keeps the backdrop mounted, and the back handlers in stacking order.
   const onCloseRef = useRef(onClose);
@@ -74,6 +77,11 @@ export function SheetModal({
     return () => subscription.remove();
   }, [visible, requestClose]);
 
+  function handleChange(index: number) {
+    setHasOpened(index >= 0);
+    presentationProps.onChange(index);
+  }
+
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
     [requestClose],
@@ -81,26 +89,29 @@ export function SheetModal({
 
   const content = (
     <View
+      // Fabric otherwise flattens this view, which drops onAccessibilityEscape.
+      collapsable={false}
       role="dialog"
-      aria-hidden={topSheetId !== sheetId}
+      aria-hidden={!isTopSheet}
       onAccessibilityEscape={requestClose}
       style={[styles.content, tall && styles.tall, { paddingBottom: insets.bottom + spacing.lg }]}
     >
-      {title ? (
-        <Stack gap="xs">
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          {subtitle ? <Text color="muted">{subtitle}</Text> : null}
-        </Stack>
-      ) : null}
-      <IsInSheetContext value>{children}</IsInSheetContext>
+      <IsSheetActiveContext value={hasOpened && isTopSheet}>
+        {title ? (
+          <Stack gap="xs">
+            <SheetTitle>{title}</SheetTitle>
+            {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+          </Stack>
+        ) : null}
+        <IsInSheetContext value>{children}</IsInSheetContext>
+      </IsSheetActiveContext>
     </View>
   );
 
   return (
     <BottomSheetModal
       {...presentationProps}
+      onChange={handleChange}
       // The default merges the whole content into one screen reader element.
       accessible={false}
       accessibilityRole="none"

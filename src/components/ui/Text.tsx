@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { type Ref, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ForegroundColor, getForegroundColor, type TextVariant, typography } from '@/theme';
@@ -6,6 +6,7 @@ import { type ForegroundColor, getForegroundColor, type TextVariant, typography 
 import { MaxFontScaleContext } from './maxFontScaleContext';
 
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   color?: ForegroundColor;
   align?: 'center' | 'right';
