@@ -36,7 +36,8 @@ export function MainStack({ role }: { role: Role }) {
       <Stack.Screen
         name="PhotoViewer"
         component={PhotoViewerScreen}
-        options={{ animation: 'fade' }}
+        // From iOS 26 a swipe anywhere goes back, which would compete with panning the photo.
+        options={{ animation: 'fade', fullScreenGestureEnabled: false }}
       />
       <Stack.Screen name="RaiseIssue" component={RaiseIssueScreen} />
       <Stack.Screen name="IssueDetail" component={IssueDetailScreen} />
