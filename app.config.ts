@@ -30,7 +30,13 @@ export function createBaseConfig(assetDirectory: string): ExpoConfig {
         monochromeImage: `${assetDirectory}/monochrome-icon.png`,
         backgroundColor: '#00332D',
       },
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        // expo-notifications merges these in for scheduled notifications, push and install tracking.
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        'com.google.android.c2dm.permission.RECEIVE',
+        'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+      ],
     },
     plugins: [
       ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
