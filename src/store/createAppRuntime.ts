@@ -21,6 +21,7 @@ import type { Services } from '@/services';
 import { createPersistence } from './persistence';
 import { startQueryCache } from './queryCache';
 import { createRootReducer } from './rootReducer';
+import { startBackgroundFlush } from './startBackgroundFlush';
 import { startStorageRetry } from './startStorageRetry';
 import { storeStarted } from './storageSlice';
 import type { AppStore, StoreContext, ThunkExtra } from './types';
@@ -34,6 +35,7 @@ const backgroundProcesses: ((context: StoreContext) => void)[] = [
   startPhotoCleanup,
   startExportCleanup,
   startStorageRetry,
+  startBackgroundFlush,
 ];
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;
