@@ -40,6 +40,8 @@ export type RootStackParamList = {
   ServiceRequests: { requestId?: string } | undefined;
   Settings: undefined;
 
+  /** Reports opens a date over itself, so that Back returns to the report. */
+  TeamOnDate: { date?: LocalDate };
   EmployeeDetail: { userId: string; displayName: string; date?: LocalDate };
   Reports: undefined;
   TaskSetEditor: { taskSetId?: string; duplicatedTaskSetId?: string } | undefined;
