@@ -2039,9 +2039,10 @@ components:
         nextCursor: { type: string, nullable: true }
     Timezone:
       type: object
-      required: [name, utcOffsetMinutes]
+      required: [name, country, utcOffsetMinutes]
       properties:
         name: { type: string }
+        country: { type: string, description: In English. Empty for UTC. }
         utcOffsetMinutes: { type: integer }
     TimezoneList:
       type: object

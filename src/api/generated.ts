@@ -1509,6 +1509,8 @@ export type MemberList = {
 };
 export type Timezone = {
   name: string;
+  /** In English. Empty for UTC. */
+  country: string;
   utcOffsetMinutes: number;
 };
 export type TimezoneList = {

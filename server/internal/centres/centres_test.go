@@ -64,7 +64,9 @@ func TestEveryListedTimezoneLoads(t *testing.T) {
 
 	assert.Greater(t, len(timezones), 400)
 	assert.Subset(t, timezones, []api.Timezone{
-		{Name: "UTC"}, {Name: "Asia/Kolkata", UTCOffsetMinutes: 330}, {Name: "Europe/Amsterdam", UTCOffsetMinutes: 60},
+		{Name: "UTC"},
+		{Name: "Asia/Kolkata", Country: "India", UTCOffsetMinutes: 330},
+		{Name: "Europe/Amsterdam", Country: "Netherlands", UTCOffsetMinutes: 60},
 	})
 }
 

@@ -13,18 +13,27 @@ import (
 //go:embed timezones.txt
 var timezoneFile string
 
-// timezoneNames are the only accepted zones. time.LoadLocation also accepts names that exist only
+// listedTimezones are the only accepted zones. time.LoadLocation also accepts names that exist only
 // on one host, which another instance could not load.
-var timezoneNames = slices.DeleteFunc(strings.Split(timezoneFile, "\n"), func(line string) bool {
-	return line == "" || strings.HasPrefix(line, "#")
-})
+var listedTimezones = parseTimezones(timezoneFile)
+
+func parseTimezones(text string) []api.Timezone {
+	var timezones []api.Timezone
+	for line := range strings.Lines(text) {
+		if !strings.HasPrefix(line, "#") {
+			name, country, _ := strings.Cut(strings.TrimSpace(line), "\t")
+			timezones = append(timezones, api.Timezone{Name: name, Country: country})
+		}
+	}
+	return timezones
+}
 
 // ListTimezones returns the time zones that a centre can use, by name, with their current offsets.
 func (s *Service) ListTimezones() api.TimezoneList {
 	now := s.Now()
-	timezones := make([]api.Timezone, len(timezoneNames))
-	for index, name := range timezoneNames {
-		timezones[index] = api.Timezone{Name: name, UTCOffsetMinutes: calendar.GetUTCOffsetMinutes(now, name)}
+	timezones := slices.Clone(listedTimezones)
+	for index, timezone := range timezones {
+		timezones[index].UTCOffsetMinutes = calendar.GetUTCOffsetMinutes(now, timezone.Name)
 	}
 	return api.TimezoneList{Items: timezones}
 }
@@ -32,10 +41,10 @@ func (s *Service) ListTimezones() api.TimezoneList {
 // requireTimezone returns the listed spelling of value.
 func requireTimezone(validator *input.Validator, value string) string {
 	name := strings.TrimSpace(value)
-	index := slices.IndexFunc(timezoneNames, func(listedName string) bool { return strings.EqualFold(listedName, name) })
+	index := slices.IndexFunc(listedTimezones, func(timezone api.Timezone) bool { return strings.EqualFold(timezone.Name, name) })
 	if index < 0 {
 		validator.Reject("timezone", api.FieldErrorInvalid)
 		return ""
 	}
-	return timezoneNames[index]
+	return listedTimezones[index].Name
 }
