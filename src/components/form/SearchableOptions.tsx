@@ -8,6 +8,7 @@ import { spacing } from '@/theme';
 
 import type { Option } from './option';
 import { SearchField } from './SearchField';
+import { searchOptions } from './searchOptions';
 
 interface SearchableOptionsProps<Value extends string> {
   options: readonly Option<Value>[];
@@ -26,12 +27,8 @@ export function SearchableOptions<Value extends string>({
   const [query, setQuery] = useState('');
   const [initialSelection] = useState(() => new Set(selectedValues));
   const getRank = ({ value }: Option<Value>) => (initialSelection.has(value) ? 0 : 1);
-  const normalizedQuery = query.trim().toLowerCase();
-  const matches = options
-    .filter(({ label, subtitle = '' }) =>
-      `${label} ${subtitle}`.toLowerCase().includes(normalizedQuery),
-    )
-    .sort((first, second) => getRank(first) - getRank(second));
+  const selectedFirst = [...options].sort((first, second) => getRank(first) - getRank(second));
+  const matches = searchOptions(selectedFirst, query);
 
   return (
     <>

@@ -4,27 +4,32 @@ import { getWriteErrorMessage } from '@/api';
 import { FormError } from '@/components/form/FormError';
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 
-interface ConfirmWriteSheetProps extends Omit<
+interface ConfirmWriteSheetProps<Data> extends Omit<
   ComponentProps<typeof ConfirmSheet>,
-  'onConfirm' | 'loading' | 'children' | 'onHidden'
+  'onConfirm' | 'loading' | 'onHidden'
 > {
-  write: () => Promise<{ error?: unknown }>;
-  onSuccess: () => void;
+  write: () => Promise<{ data: Data; error?: undefined } | { data?: undefined; error: object }>;
+  onSuccess: (data: Data) => void;
 }
 
 /** Confirms an online-only write. It closes on success, and stays open with the reason on failure. */
-export function ConfirmWriteSheet({ write, onSuccess, ...props }: ConfirmWriteSheetProps) {
+export function ConfirmWriteSheet<Data>({
+  write,
+  onSuccess,
+  children,
+  ...props
+}: ConfirmWriteSheetProps<Data>) {
   const [isWriting, setIsWriting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function confirmWrite() {
     setErrorMessage(undefined);
     setIsWriting(true);
-    const { error } = await write();
+    const result = await write();
     setIsWriting(false);
-    if (error) return setErrorMessage(getWriteErrorMessage(error));
+    if (result.error) return setErrorMessage(getWriteErrorMessage(result.error));
     props.onClose();
-    onSuccess();
+    onSuccess(result.data);
   }
 
   return (
@@ -34,6 +39,7 @@ export function ConfirmWriteSheet({ write, onSuccess, ...props }: ConfirmWriteSh
       onConfirm={() => void confirmWrite()}
       onHidden={() => setErrorMessage(undefined)}
     >
+      {children}
       <FormError message={errorMessage} />
     </ConfirmSheet>
   );
