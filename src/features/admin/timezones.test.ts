@@ -1,6 +1,8 @@
+import { searchOptions } from '@/components/form/searchOptions';
+
 import { findTimezone, formatUtcOffset, toTimezoneOption } from './timezones';
 
-const kolkata = { name: 'Asia/Kolkata', utcOffsetMinutes: 330 };
+const kolkata = { name: 'Asia/Kolkata', country: 'India', utcOffsetMinutes: 330 };
 
 it.each(['Asia/Kolkata', 'Asia/Calcutta'])('finds %s', (name) => {
   expect(findTimezone([kolkata], name)).toBe(kolkata);
@@ -18,6 +20,11 @@ it.each([
   expect(formatUtcOffset(offsetMinutes)).toBe(expectedText);
 });
 
-it("makes a city's former name searchable", () => {
-  expect(toTimezoneOption(kolkata).subtitle).toContain('Calcutta');
-});
+it.each(['India', ' mumbai ', 'Calcutta', 'asia/kolkata', '+05:30', 'भारत'])(
+  'lists Kolkata first in a search for "%s"',
+  (query) => {
+    const knox = { name: 'America/Indiana/Knox', country: 'United States', utcOffsetMinutes: -360 };
+
+    expect(searchOptions([knox, kolkata].map(toTimezoneOption), query)[0].value).toBe(kolkata.name);
+  },
+);

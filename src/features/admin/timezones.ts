@@ -1,5 +1,6 @@
 import type { Timezone } from '@/api';
 import type { Option } from '@/components/form/option';
+import { formatOffset } from '@/features/centres/centreTime';
 
 /** Current IANA names by the legacy aliases that phones still report. */
 const namesByAlias: Record<string, string> = {
@@ -36,6 +37,18 @@ const namesByAlias: Record<string, string> = {
   'US/Pacific': 'America/Los_Angeles',
 };
 
+/** Common searches that match neither a zone's city nor its country in the IANA database. */
+const keywordsByName: Record<string, string> = {
+  'America/Los_Angeles': 'San Francisco, Seattle, USA',
+  'America/Chicago': 'Dallas, Houston, USA',
+  'America/New_York': 'Boston, Washington, USA',
+  'Asia/Dubai': 'Abu Dhabi, UAE',
+  'Asia/Kolkata':
+    'Mumbai, New Delhi, Bengaluru, Bangalore, Chennai, Hyderabad, Pune, Gurugram, Noida, IST, भारत',
+  'Asia/Shanghai': 'Beijing, Shenzhen',
+  'Europe/London': 'United Kingdom, England, Scotland',
+};
+
 /** Finds `name` in `timezones`, under its current name if it is a legacy alias. */
 export function findTimezone(timezones: Timezone[], name: string | null): Timezone | undefined {
   if (name === null) return undefined;
@@ -49,18 +62,15 @@ export function getTimezoneCity(name: string): string {
 }
 
 export function formatUtcOffset(offsetMinutes: number): string {
-  const padNumber = (value: number) => String(Math.trunc(Math.abs(value))).padStart(2, '0');
-  const sign = offsetMinutes < 0 ? '-' : '+';
-  return `UTC${sign}${padNumber(offsetMinutes / 60)}:${padNumber(offsetMinutes % 60)}`;
+  return `UTC${formatOffset(offsetMinutes)}`;
 }
 
-/** The subtitle holds the other text that a search should match, such as "Calcutta". */
-export function toTimezoneOption({ name, utcOffsetMinutes }: Timezone): Option {
-  const city = getTimezoneCity(name);
-  const formerCities = Object.keys(namesByAlias)
-    .filter((alias) => namesByAlias[alias] === name)
-    .map(getTimezoneCity)
-    .filter((formerCity) => formerCity !== city);
-  const subtitle = [formatUtcOffset(utcOffsetMinutes), name, ...formerCities].join(' · ');
-  return { value: name, label: city, subtitle };
+export function toTimezoneOption({ name, country, utcOffsetMinutes }: Timezone): Option {
+  const aliases = Object.keys(namesByAlias).filter((alias) => namesByAlias[alias] === name);
+  return {
+    value: name,
+    label: getTimezoneCity(name),
+    subtitle: [country, formatUtcOffset(utcOffsetMinutes)].filter(Boolean).join(' · '),
+    keywords: [name, ...aliases, keywordsByName[name]].join(' '),
+  };
 }
