@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, createClientId, getWriteErrorMessage, useCreateDeletionRequestMutation } from '@/api';
-import { FormError } from '@/components/form/FormError';
-import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
+import { api, createClientId, type DeletionRequest, useCreateDeletionRequestMutation } from '@/api';
 import { showToast } from '@/components/ui/showToast';
+import { ConfirmWriteSheet } from '@/features/connection/ConfirmWriteSheet';
 import { useAppDispatch } from '@/store';
 
 interface RequestDeletionSheetProps {
@@ -16,34 +15,29 @@ export function RequestDeletionSheet({ visible, onClose }: RequestDeletionSheetP
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();
   const [clientId] = useState(createClientId);
-  const [createRequest, { isLoading, error, reset }] = useCreateDeletionRequestMutation();
+  const [createRequest] = useCreateDeletionRequestMutation();
 
-  async function sendRequest() {
-    const { data: request } = await createRequest({ clientWrite: { clientId } });
-    if (!request) return;
+  function showRequest(request: DeletionRequest) {
     dispatch(
       api.util.updateQueryData('listMyDeletionRequests', undefined, (list) => {
         list.items = [request];
       }),
     );
     showToast('success', t('confirm.done'));
-    onClose();
   }
 
   return (
-    <ConfirmSheet
+    <ConfirmWriteSheet
       visible={visible}
       onClose={onClose}
-      onHidden={reset}
+
       danger
       icon="delete-bin-line"
       title={t('confirm.title')}
       body={t('confirm.body')}
       confirmLabel={t('confirm.submit')}
-      loading={isLoading}
-      onConfirm={() => void sendRequest()}
-    >
-      <FormError message={error && getWriteErrorMessage(error)} />
-    </ConfirmSheet>
+      write={() => createRequest({ clientWrite: { clientId } })}
+      onSuccess={showRequest}
+    />
   );
 }

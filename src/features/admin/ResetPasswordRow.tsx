@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createClientId, getWriteErrorMessage, type IssuedPassword, type User } from '@/api';
-import { FormError } from '@/components/form/FormError';
-import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
+import { createClientId, type IssuedPassword, type User } from '@/api';
 import { Group } from '@/components/ui/Group';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { ConfirmWriteSheet } from '@/features/connection/ConfirmWriteSheet';
 import { useAppDispatch } from '@/store';
 
 import { resetUserPassword } from './passwordRequests';
@@ -21,17 +20,6 @@ export function ResetPasswordRow({ user, onReset }: ResetPasswordRowProps) {
   const dispatch = useAppDispatch();
   const [clientId] = useState(createClientId);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [isResetting, setIsResetting] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
-
-  async function resetPassword() {
-    setErrorMessage(undefined);
-    setIsResetting(true);
-    const { data, error } = await dispatch(resetUserPassword(user.id, clientId));
-    setIsResetting(false);
-    if (data) onReset(data);
-    else setErrorMessage(getWriteErrorMessage(error));
-  }
 
   return (
     <>
@@ -44,19 +32,17 @@ export function ResetPasswordRow({ user, onReset }: ResetPasswordRowProps) {
           onPress={() => setIsSheetVisible(true)}
         />
       </Group>
-      <ConfirmSheet
+      <ConfirmWriteSheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-        onHidden={() => setErrorMessage(undefined)}
+
         icon="key-2-line"
         title={t('reset.title')}
         body={t('reset.body', { name: user.displayName })}
         confirmLabel={t('reset.submit')}
-        loading={isResetting}
-        onConfirm={() => void resetPassword()}
-      >
-        <FormError message={errorMessage} />
-      </ConfirmSheet>
+        write={() => dispatch(resetUserPassword(user.id, clientId))}
+        onSuccess={onReset}
+      />
     </>
   );
 }
