@@ -26,7 +26,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { showToast } from '@/components/ui/showToast';
 import { getQueryData } from '@/features/connection';
 
-import { type CentreValues, parseThreshold, toCentreFields, toCentreValues } from './centreValues';
+import {
+  type CentreFields,
+  type CentreValues,
+  parseThreshold,
+  toCentreFields,
+  toCentreValues,
+} from './centreValues';
 import { getChangedFields } from './getChangedFields';
 import { TimezoneField } from './TimezoneField';
 import { findTimezone } from './timezones';
@@ -49,17 +55,23 @@ export function CentreForm({ centre }: { centre?: Centre }) {
   const { form, isDirty } = useRecordForm(savedValues);
   const { discardSheet, allowLeave } = useDiscardGuard(isDirty);
 
-  function saveCentre(values: CentreValues) {
+  function sendChanges(id: string, changes: Partial<CentreFields>) {
+    return updateCentre({ id, centreUpdateInput: { clientId: createClientId(), ...changes } });
+  }
+
+  async function saveCentre(values: CentreValues) {
     const fields = toCentreFields(values);
-    if (!centre) {
-      const { name, timezone, onTrackThreshold } = fields;
-      return createCentre({ centreInput: { clientId, name, timezone, onTrackThreshold } });
-    }
-    const changes = getChangedFields(toCentreFields(savedValues), fields);
-    return updateCentre({
-      id: centre.id,
-      centreUpdateInput: { clientId: createClientId(), ...changes },
+    if (centre)
+      return sendChanges(centre.id, getChangedFields(toCentreFields(savedValues), fields));
+
+    const { name, timezone, onTrackThreshold } = fields;
+    const result = await createCentre({
+      centreInput: { clientId, name, timezone, onTrackThreshold },
     });
+    if (!result.data) return result;
+    // After a lost reply, the server answers with the earlier attempt, which lacks later edits.
+    const changes = getChangedFields<CentreFields>(result.data, fields);
+    return Object.keys(changes).length > 0 ? sendChanges(result.data.id, changes) : result;
   }
 
   const submission = useFormSubmit(form, async (values) => {

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IssuedPassword } from '@/api';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 
-import { InviteForm } from './InviteForm';
+import { type Invite, InviteForm } from './InviteForm';
 import { IssuedPasswordView } from './IssuedPasswordView';
 import type { InviteValues } from './userValues';
 
@@ -13,26 +13,28 @@ import type { InviteValues } from './userValues';
 export function InviteFlow() {
   const { t } = useTranslation('admin');
   const navigation = useNavigation();
-  const [issuedPassword, setIssuedPassword] = useState<IssuedPassword>();
+  const [invite, setInvite] = useState<Invite>();
   const [previousValues, setPreviousValues] = useState<InviteValues>();
 
-  function showLogin(newIssuedPassword: IssuedPassword, values: InviteValues) {
-    setIssuedPassword(newIssuedPassword);
-    setPreviousValues(values);
+  if (!invite) return <InviteForm previousValues={previousValues} onInvited={setInvite} />;
+
+  function inviteAnother() {
+    setPreviousValues(invite?.values);
+    setInvite(undefined);
   }
 
-  if (!issuedPassword) return <InviteForm previousValues={previousValues} onInvited={showLogin} />;
   return (
     <IssuedPasswordView
       title={t('issued.invitedTitle')}
-      issuedPassword={issuedPassword}
+      issuedPassword={invite.issuedPassword}
+      banner={invite.isChecklistUncertain && <Banner text={t('issued.checkTaskSets')} />}
       onDone={() => navigation.goBack()}
     >
       <Button
         variant="text"
         icon="user-add-line"
         label={t('issued.inviteAnother')}
-        onPress={() => setIssuedPassword(undefined)}
+        onPress={inviteAnother}
       />
     </IssuedPasswordView>
   );

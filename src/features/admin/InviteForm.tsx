@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createClientId, type IssuedPassword } from '@/api';
+import type { IssuedPassword } from '@/api';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { useFormSubmit } from '@/components/form/useFormSubmit';
@@ -10,25 +9,31 @@ import { FormBody } from '@/components/layout/FormBody';
 import { Screen } from '@/components/layout/Screen';
 import { useCentres } from '@/features/centres';
 import { isoWeekdays } from '@/i18n/format';
-import { useAppDispatch } from '@/store';
 
 import { ChecklistFields } from './ChecklistFields';
-import { inviteUser } from './passwordRequests';
+import { useInvite } from './useInvite';
 import { useRecordForm } from './useRecordForm';
 import { UserFields } from './UserFields';
-import { applyUserFormError, type InviteValues, toUserFields } from './userValues';
+import { applyUserFormError, type InviteValues } from './userValues';
+
+export interface Invite {
+  issuedPassword: IssuedPassword;
+  values: InviteValues;
+  /** Whether the person may have the task sets of an earlier attempt. */
+  isChecklistUncertain: boolean;
+}
 
 interface InviteFormProps {
   /** The previous invite of a series. All but its name and email carry over. */
   previousValues?: InviteValues;
-  onInvited: (issuedPassword: IssuedPassword, values: InviteValues) => void;
+  onInvited: (invite: Invite) => void;
 }
 
 export function InviteForm({ previousValues, onInvited }: InviteFormProps) {
   const { t } = useTranslation('admin');
-  const dispatch = useAppDispatch();
+
   const centres = useCentres();
-  const [clientId] = useState(createClientId);
+  const invitePerson = useInvite();
   const { form, isDirty } = useRecordForm<InviteValues>({
     role: 'staff',
     centreIds: centres.length === 1 ? centres.map(({ id }) => id) : [],
@@ -42,17 +47,9 @@ export function InviteForm({ previousValues, onInvited }: InviteFormProps) {
   const role = useWatch({ control: form.control, name: 'role' });
 
   const submission = useFormSubmit(form, async (values) => {
-    const { taskSetIds, weekdays } = values;
-    const hasChecklist = values.role === 'staff' && taskSetIds.length > 0;
-    const { data, error } = await dispatch(
-      inviteUser({
-        clientId,
-        ...toUserFields(values),
-        ...(hasChecklist && { taskSetIds, weekdays }),
-      }),
-    );
+    const { data, error, isChecklistUncertain } = await invitePerson(values);
     if (!data) return applyUserFormError(form, error);
-    onInvited(data, values);
+    onInvited({ issuedPassword: data, values, isChecklistUncertain });
     return null;
   });
 

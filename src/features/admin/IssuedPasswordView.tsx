@@ -18,6 +18,7 @@ interface IssuedPasswordViewProps {
   title: string;
   issuedPassword: IssuedPassword;
   onDone: () => void;
+  banner?: ReactNode;
   children?: ReactNode;
 }
 
@@ -26,6 +27,7 @@ export function IssuedPasswordView({
   title,
   issuedPassword,
   onDone,
+  banner,
   children,
 }: IssuedPasswordViewProps) {
   const { t } = useTranslation(['admin', 'auth', 'common']);
@@ -49,6 +51,7 @@ export function IssuedPasswordView({
       footer={<Button label={t('common:actions.done')} onPress={onDone} />}
     >
       <ScrollBody>
+        {banner}
         {temporaryPassword === null ? (
           <Banner tone="info" text={t('issued.alreadySet')} />
         ) : (

@@ -8,6 +8,7 @@ import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { List } from '@/components/layout/List';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback, useRefresh } from '@/features/connection';
+import { usePaging } from '@/features/connection/usePaging';
 import { useCurrentUser } from '@/features/session';
 import { useAppDispatch } from '@/store';
 
@@ -67,8 +68,7 @@ export function PeopleList({ people }: { people: ReturnType<typeof usePeople> })
           </QueryFallback>
         }
         {...useRefresh(query)}
-        onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-        isLoadingMore={query.isFetchingNextPage}
+        {...usePaging(query)}
       />
       <ConfirmSheet
         visible={isConfirmingOwnRemoval}

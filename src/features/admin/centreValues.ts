@@ -34,3 +34,5 @@ export function toCentreFields({ name, timezone, onTrackThreshold, active }: Cen
     active,
   };
 }
+
+export type CentreFields = ReturnType<typeof toCentreFields>;

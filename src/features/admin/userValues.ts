@@ -20,6 +20,16 @@ export function toUserFields({ displayName, email, role, centreIds }: UserValues
   };
 }
 
+/** Also applies the server's normalisation, so that equal values compare as equal. */
+export function toComparableFields(values: UserValues): UserValues {
+  const { email, centreIds, ...fields } = toUserFields(values);
+  return { ...fields, email: email.toLowerCase(), centreIds: [...centreIds].sort() };
+}
+
+export function toChecklistFields({ role, taskSetIds, weekdays }: InviteValues) {
+  return role === 'staff' && taskSetIds.length > 0 ? { taskSetIds, weekdays } : {};
+}
+
 export function getCentreIdsError(centreIds: string[], role: Role): string | undefined {
   if (role === 'staff' && centreIds.length !== 1) return i18n.t('admin:user.oneCentre');
   if (role === 'manager' && centreIds.length === 0) return i18n.t('admin:user.someCentres');

@@ -1,6 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, buildAdmin, buildCentre, buildPage, renderScreen, replyError } from '@/test';
+import {
+  advanceTime,
+  buildAdmin,
+  buildCentre,
+  buildPage,
+  renderScreen,
+  replyError,
+  replyLost,
+} from '@/test';
 import { fillFields, pressControl } from '@/test/formActions';
 
 import { CentreFormScreen } from './CentreFormScreen';
@@ -21,10 +29,10 @@ async function openForm(params, routes) {
     screens: { CentreForm: CentreFormScreen, Absences: EmptyScreen },
     routes: {
       'GET /timezones': buildPage([
-        { name: 'America/New_York', utcOffsetMinutes: -300 },
-        { name: 'Asia/Kolkata', utcOffsetMinutes: 330 },
+        { name: 'America/New_York', country: 'United States', utcOffsetMinutes: -300 },
+        { name: 'Asia/Kolkata', country: 'India', utcOffsetMinutes: 330 },
       ]),
-      [createRoute]: buildCentre(),
+      [createRoute]: ({ body }) => buildCentre(body),
       [updateRoute]: buildCentre(),
       ...routes,
     },
@@ -45,6 +53,21 @@ it("creates a centre in the phone's time zone, which it reports by a legacy alia
     name: 'Mill Yard',
     timezone: 'Asia/Kolkata',
     onTrackThreshold: 80,
+  });
+});
+
+it('applies an edit made after the reply to a create was lost', async () => {
+  const app = await openForm(undefined, { [createRoute]: buildCentre({ name: 'Mil Yard' }) });
+  app.network.once(createRoute, replyLost);
+  await fillFields({ 'Centre name': 'Mil Yard' });
+  await pressControl('Create centre');
+
+  await fillFields({ 'Centre name': 'Mill Yard' });
+  await pressControl('Create centre');
+
+  expect(app.network.getRequests(updateRoute)[0].body).toEqual({
+    clientId: expect.any(String),
+    name: 'Mill Yard',
   });
 });
 

@@ -131,6 +131,42 @@ describe('invite', () => {
     expect(second.body.clientId).toBe(first.body.clientId);
   });
 
+  it('applies an email corrected after a lost reply, and then replaces the password', async () => {
+    const app = await invitePerson({ routes: { [inviteRoute]: replyLost } });
+    app.network.once(inviteRoute, issuedPassword);
+    app.network.on(inviteRoute, { ...issuedPassword, temporaryPassword: 'next-pass-2345' });
+
+    await fillFields({ Email: 'nair@northwind.example' });
+    await pressControl('Create login');
+
+    expect(getLastBody(app, updateRoute)).toEqual({
+      clientId: expect.any(String),
+      email: 'nair@northwind.example',
+    });
+    expect(screen.getByText('next-pass-2345')).toBeOnTheScreen();
+  });
+
+  it('sends no update when the reply differs only in the case of the email', async () => {
+    const app = await openFilledForm();
+
+    await fillFields({ Email: asha.email.toUpperCase() });
+    await pressControl('Create login');
+
+    expect(app.network.getRequests(updateRoute)).toEqual([]);
+  });
+
+  it('asks for a check of task sets that were changed after a lost reply', async () => {
+    const app = await invitePerson({ routes: { [inviteRoute]: replyLost } });
+    app.network.on(inviteRoute, issuedPassword);
+
+    await pressControl(/^Task sets/);
+    await pressControl(/^Pantry service/, 'checkbox');
+    await pressControl('Done');
+    await pressControl('Create login');
+
+    expect(screen.getByText(/Check in Task sets/)).toBeOnTheScreen();
+  });
+
   it('shows the temporary password, and keeps it out of the store', async () => {
     const app = await invitePerson();
 
