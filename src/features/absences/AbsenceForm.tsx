@@ -1,23 +1,18 @@
-import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  type AbsenceKind,
-  getWriteErrorMessage,
-  type LocalDate,
-  useCreateAbsenceMutation,
-} from '@/api';
-import { useClientId } from '@/api/useClientId';
+import { type AbsenceKind, getWriteErrorMessage, type LocalDate } from '@/api';
 import { DateField } from '@/components/form/DateField';
 import type { DateRange } from '@/components/form/DateRangeSheet';
-import { FormError } from '@/components/form/FormError';
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { useFormSubmit } from '@/components/form/useFormSubmit';
 import { Row } from '@/components/ui/Row';
 import { showToast } from '@/components/ui/showToast';
 import { addDaysToDate } from '@/i18n/format';
 
 import { countDays, formatAbsenceDates, maxAbsenceDayCount } from './absenceDates';
 import type { AbsenceSubject } from './absencePages';
+import { useSaveAbsence } from './useSaveAbsence';
 
 interface AbsenceFormProps {
   kind: AbsenceKind;
@@ -28,26 +23,26 @@ interface AbsenceFormProps {
 
 export function AbsenceForm({ kind, subject, today, onSaved }: AbsenceFormProps) {
   const { t } = useTranslation('absences');
-  const getClientId = useClientId();
-  const [createAbsence, { isLoading, error }] = useCreateAbsenceMutation();
-  const [range, setRange] = useState<DateRange>({ startDate: today, endDate: today });
+  const saveAbsence = useSaveAbsence();
+  const form = useForm<DateRange>({ defaultValues: { startDate: today, endDate: today } });
+  const [startDate, endDate] = useWatch({ control: form.control, name: ['startDate', 'endDate'] });
+  const range = { startDate, endDate };
 
   /** The end date follows the start date while the range is one day or would be invalid. */
-  function changeStartDate(startDate: LocalDate) {
-    const dayCount = countDays({ ...range, startDate });
+  function changeStartDate(date: LocalDate) {
+    const dayCount = countDays({ startDate: date, endDate });
     const keepsEndDate = countDays(range) > 1 && dayCount >= 1 && dayCount <= maxAbsenceDayCount;
-    setRange({ startDate, endDate: keepsEndDate ? range.endDate : startDate });
+    form.setValue('startDate', date);
+    if (!keepsEndDate) form.setValue('endDate', date);
   }
 
-  async function saveAbsence() {
-    const body = { ...subject, ...range };
-    const { data } = await createAbsence({
-      absenceInput: { ...body, clientId: getClientId(body) },
-    });
-    if (!data) return;
-    showToast('success', t(`${kind}.saved`, { dates: formatAbsenceDates(data, today) }));
+  const submission = useFormSubmit(form, async (values) => {
+    const { error } = await saveAbsence({ ...subject, ...values });
+    if (error) return getWriteErrorMessage(error);
+    showToast('success', t(`${kind}.saved`, { dates: formatAbsenceDates(values, today) }));
     onSaved();
-  }
+    return null;
+  });
 
   return (
     <>
@@ -56,24 +51,22 @@ export function AbsenceForm({ kind, subject, today, onSaved }: AbsenceFormProps)
           fill
           label={t('firstDay')}
           today={today}
-          value={range.startDate}
+          value={startDate}
           onChange={changeStartDate}
         />
         <DateField
           fill
           label={t('lastDay')}
           today={today}
-          minDate={range.startDate}
-          maxDate={addDaysToDate(range.startDate, maxAbsenceDayCount - 1)}
-          value={range.endDate}
-          onChange={(endDate) => setRange({ ...range, endDate })}
+          minDate={startDate}
+          maxDate={addDaysToDate(startDate, maxAbsenceDayCount - 1)}
+          value={endDate}
+          onChange={(date) => form.setValue('endDate', date)}
         />
       </Row>
-      <FormError message={error && getWriteErrorMessage(error)} />
-      <Button
+      <SubmitButton
         label={t(`${kind}.submit`, { count: countDays(range) })}
-        loading={isLoading}
-        onPress={() => void saveAbsence()}
+        submission={submission}
       />
     </>
   );

@@ -1,11 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { applyFormError, type Centre, useCreateAssignmentsMutation } from '@/api';
-import { useClientId } from '@/api/useClientId';
-import { FormError } from '@/components/form/FormError';
-import { Button } from '@/components/ui/Button';
+import { applyFormError, type Centre } from '@/api';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { useFormSubmit } from '@/components/form/useFormSubmit';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { showToast } from '@/components/ui/showToast';
 import { Text } from '@/components/ui/Text';
@@ -17,6 +16,7 @@ import { type AssignmentValues, toAssignmentBody } from './assignmentValues';
 import { CentresField } from './CentresField';
 import { PeopleField } from './PeopleField';
 import { ScheduleFields } from './ScheduleFields';
+import { useAssignTaskSet } from './useAssignTaskSet';
 
 export interface AssignedTaskSet {
   id: string;
@@ -41,9 +41,7 @@ export function AssignForm({
 }: AssignFormProps) {
   const { t } = useTranslation('taskSets');
   const nowMs = useNow();
-  const getClientId = useClientId();
-  const [createAssignments, { isLoading }] = useCreateAssignmentsMutation();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const assignTaskSet = useAssignTaskSet(taskSet.id);
   const form = useForm<AssignmentValues>({
     defaultValues: {
       target: 'people',
@@ -92,15 +90,14 @@ export function AssignForm({
     setValue('target', newTarget);
   }
 
-  async function submitAssignment(values: AssignmentValues) {
-    setErrorMessage(null);
-    const body = toAssignmentBody(values);
-    const assignmentInput = { ...body, clientId: getClientId(body) };
-    const { error } = await createAssignments({ id: taskSet.id, assignmentInput });
-    if (error) return setErrorMessage(applyFormError(form, error));
-    showToast('success', t('assign.done', { name: taskSet.name }));
+  const submission = useFormSubmit(form, async (values) => {
+    const { error, hasUnconfirmedAttempt } = await assignTaskSet(toAssignmentBody(values));
+    if (error) return applyFormError(form, error);
+    if (hasUnconfirmedAttempt) showToast('info', t('assign.checkEarlier'));
+    else showToast('success', t('assign.done', { name: taskSet.name }));
     onAssigned();
-  }
+    return null;
+  });
 
   return (
     <>
@@ -118,12 +115,7 @@ export function AssignForm({
       {isForPeople && <PeopleField control={control} centreId={centreId} />}
       <ScheduleFields control={control} today={today} />
       {summary.length > 0 && <Text color="muted">{summary.join(' ')}</Text>}
-      <FormError message={errorMessage} />
-      <Button
-        label={getSubmitLabel()}
-        loading={isLoading}
-        onPress={() => void form.handleSubmit(submitAssignment)()}
-      />
+      <SubmitButton label={getSubmitLabel()} submission={submission} />
     </>
   );
 }

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { buildManager, buildPage, renderScreen } from '@/test';
+import { buildManager, buildPage, renderScreen, replyLost } from '@/test';
+import { pressControl } from '@/test/formActions';
 
 import { AbsencesScreen } from './AbsencesScreen';
 
@@ -28,9 +29,6 @@ function renderAbsences(params: object = { userId: 'user-1', name: 'Asha Nair' }
   });
 }
 
-const press = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-
 it('shows the dates and who marked them', async () => {
   await renderAbsences();
 
@@ -40,11 +38,11 @@ it('shows the dates and who marked them', async () => {
 
 it('marks a person away on a past date', async () => {
   const app = await renderAbsences();
-  await press('Mark away');
-  await press('First day, Today');
-  await press(/Friday 8 January/);
+  await pressControl('Mark away');
+  await pressControl('First day, Today');
+  await pressControl(/Friday 8 January/);
 
-  await press('Mark away for 1 day');
+  await pressControl('Mark away for 1 day');
 
   expect(app.network.getRequests('POST /absences')[0].body).toEqual({
     clientId: expect.any(String),
@@ -56,11 +54,11 @@ it('marks a person away on a past date', async () => {
 
 it('marks a centre closed for a range', async () => {
   const app = await renderAbsences({ name: 'Harbour Point' });
-  await press('Mark closed');
-  await press('Last day, Today');
-  await press(/Friday 15 January/);
+  await pressControl('Mark closed');
+  await pressControl('Last day, Today');
+  await pressControl(/Friday 15 January/);
 
-  await press('Mark closed for 5 days');
+  await pressControl('Mark closed for 5 days');
 
   expect(app.network.getRequests('POST /absences')[0].body).toMatchObject({
     centreId: 'centre-1',
@@ -68,12 +66,29 @@ it('marks a centre closed for a range', async () => {
   });
 });
 
+it('cancels an attempt whose reply was lost before it saves other dates', async () => {
+  const app = await renderAbsences();
+  app.network.once('POST /absences', replyLost);
+  await pressControl('Mark away');
+  await pressControl('Mark away for 1 day');
+  await pressControl('First day, Today');
+  await pressControl(/Friday 8 January/);
+
+  await pressControl('Mark away for 1 day');
+
+  const [lostAttempt, retry] = app.network.getRequests('POST /absences');
+  expect(app.network.getRequests('DELETE /absences/:id')[0].params.id).toBe(
+    lostAttempt.body.clientId,
+  );
+  expect(retry.body.startDate).toBe('2027-01-08');
+});
+
 it('says that an undo needs a connection', async () => {
   const app = await renderAbsences();
-  await press(/^Undo Today/);
+  await pressControl(/^Undo Today/);
   await app.setOnline(false);
 
-  await press('Undo dates');
+  await pressControl('Undo dates');
 
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
 });

@@ -15,6 +15,7 @@ import { useAbsencePagesInfiniteQuery } from '@/features/absences/absencePages';
 import { useCentreToday } from '@/features/centres/useCentreToday';
 import { getQueryData, QueryFallback, SyncBanner, useRefresh } from '@/features/connection';
 import { ConfirmWriteSheet } from '@/features/connection/ConfirmWriteSheet';
+import { usePaging } from '@/features/connection/usePaging';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function AbsencesScreen({ route }: RootScreenProps<'Absences'>) {
@@ -61,8 +62,7 @@ export function AbsencesScreen({ route }: RootScreenProps<'Absences'>) {
             <EmptyState icon={icon} title={t(`${kind}.emptyTitle`)} body={t(`${kind}.emptyBody`)} />
           </QueryFallback>
         }
-        onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-        isLoadingMore={query.isFetchingNextPage}
+        {...usePaging(query)}
         {...useRefresh(query)}
       />
       <Sheet

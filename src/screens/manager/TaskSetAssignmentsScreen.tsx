@@ -9,6 +9,7 @@ import { FloatingButton } from '@/components/ui/FloatingButton';
 import { showToast } from '@/components/ui/showToast';
 import { getQueryData, QueryFallback, SyncBanner, useRefresh } from '@/features/connection';
 import { ConfirmWriteSheet } from '@/features/connection/ConfirmWriteSheet';
+import { usePaging } from '@/features/connection/usePaging';
 import { useAssignmentPagesInfiniteQuery } from '@/features/taskSets/assignmentPages';
 import { AssignmentRow, getAssigneeName } from '@/features/taskSets/AssignmentRow';
 import { AssignSheet } from '@/features/taskSets/AssignSheet';
@@ -64,8 +65,7 @@ export function TaskSetAssignmentsScreen({ route }: RootScreenProps<'TaskSetAssi
             </QueryFallback>
           </QueryFallback>
         }
-        onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-        isLoadingMore={query.isFetchingNextPage}
+        {...usePaging(query)}
         {...useRefresh(query, taskSetQuery)}
       />
       <AssignSheet

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildCentre, buildManager, buildPage, renderScreen, replyLost } from '@/test';
+import { pressControl } from '@/test/formActions';
 import { buildTaskSetSummary } from '@/test/taskSetFactories';
 
 import { TaskSetsScreen } from './TaskSetsScreen';
@@ -26,12 +27,9 @@ function renderList(summary = buildTaskSetSummary()) {
   });
 }
 
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
-
 async function openAssignSheet() {
   const app = await renderList();
-  await press('Assign Morning round');
+  await pressControl('Assign Morning round');
   return app;
 }
 
@@ -53,17 +51,17 @@ it('requires a person', async () => {
   await openAssignSheet();
   await screen.findByText('Asha Nair');
 
-  await press('Assign');
+  await pressControl('Assign');
 
   expect(await screen.findByText('Choose at least one person.')).toBeOnTheScreen();
 });
 
 it('assigns the chosen people on the chosen weekdays', async () => {
   const app = await openAssignSheet();
-  await press('Asha Nair', 'checkbox');
-  await press('Sunday', 'checkbox');
+  await pressControl('Asha Nair', 'checkbox');
+  await pressControl('Sunday', 'checkbox');
 
-  await press('Assign to 1 person');
+  await pressControl('Assign to 1 person');
 
   expect(app.network.getRequests(assignRoute)[0].body).toEqual({
     clientId: expect.any(String),
@@ -75,21 +73,21 @@ it('assigns the chosen people on the chosen weekdays', async () => {
 
 it('says that each person at several centres gets every task', async () => {
   await openAssignSheet();
-  await press('Whole centre', 'radio');
-  await press('Centres, Harbour Point');
-  await press('All centres', 'checkbox');
+  await pressControl('Whole centre', 'radio');
+  await pressControl('Centres, Harbour Point');
+  await pressControl('All centres', 'checkbox');
 
-  await press('Done');
+  await pressControl('Done');
 
   expect(await screen.findByText(/Each of 4 people gets all 10 tasks/)).toBeOnTheScreen();
 });
 
 it('clears the chosen people when the centre changes', async () => {
   await openAssignSheet();
-  await press('Asha Nair', 'checkbox');
-  await press('Centre, Harbour Point');
+  await pressControl('Asha Nair', 'checkbox');
+  await pressControl('Centre, Harbour Point');
 
-  await press('Lakeside Tower', 'radio');
+  await pressControl('Lakeside Tower', 'radio');
 
   expect(await screen.findByRole('button', { name: 'Assign' })).toBeOnTheScreen();
 });
@@ -97,12 +95,26 @@ it('clears the chosen people when the centre changes', async () => {
 it('retries a lost reply with the same clientId', async () => {
   const app = await openAssignSheet();
   app.network.once(assignRoute, replyLost);
-  await press('Asha Nair', 'checkbox');
-  await press('Assign to 1 person');
+  await pressControl('Asha Nair', 'checkbox');
+  await pressControl('Assign to 1 person');
   await screen.findByText(/needs a connection/);
 
-  await press('Assign to 1 person');
+  await pressControl('Assign to 1 person');
 
   const [first, second] = app.network.getRequests(assignRoute);
   expect(second.body).toEqual(first.body);
+});
+
+it('applies an edit made after a lost reply, and says that the first choice may be saved', async () => {
+  const app = await openAssignSheet();
+  app.network.once(assignRoute, replyLost);
+  await pressControl('Asha Nair', 'checkbox');
+  await pressControl('Assign to 1 person');
+  await pressControl('Sunday', 'checkbox');
+
+  await pressControl('Assign to 1 person');
+
+  const [lostAttempt, retry] = app.network.getRequests(assignRoute);
+  expect(retry.body.clientId).not.toBe(lostAttempt.body.clientId);
+  expect(screen.getByText(/first choice may be saved too/)).toBeOnTheScreen();
 });
