@@ -55,4 +55,7 @@ test('a day of an earlier week opens Team for that date', async ({ team, openPho
 
   await expect(phone.getText(/^1 person had tasks on/)).toBeVisible();
   await expect(phone.getButton(/^Asha Nair, 80%/)).toBeVisible();
+
+  await phone.getButton('Back').click();
+  await expect(phone.getButton('Dates, Last 30 days')).toBeVisible();
 });

@@ -22,7 +22,9 @@ export function DashboardStats({ dashboard }: { dashboard: Dashboard }) {
         tone={openIssueCount > 0 ? 'danger' : 'neutral'}
         value={String(openIssueCount)}
         label={t('dashboard.openIssues', { count: openIssueCount })}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Issues' })}
+        onPress={() =>
+          navigation.navigate('Tabs', { screen: 'Issues', params: { status: 'open' } })
+        }
       />
     </Row>
   );

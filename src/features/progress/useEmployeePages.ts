@@ -1,5 +1,4 @@
-import { useNavigationState } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 
 import {
   api,
@@ -8,6 +7,7 @@ import {
   type EmployeeList,
   type ListEmployeesApiArg,
 } from '@/api';
+import { usePaging } from '@/features/connection/usePaging';
 
 type EmployeeFilter = Omit<ListEmployeesApiArg, 'cursor'>;
 
@@ -23,35 +23,15 @@ const { employeePages } = api.injectEndpoints({
 
 /**
  * Every tick in the organisation invalidates all the loaded pages, and a tab stays mounted.
- * So the list is fetched only while Team is the selected tab.
+ * So the list is fetched only while its route is the current one of its navigator.
  */
 export function useEmployeePages(filter: EmployeeFilter) {
-  const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.name === 'Team');
+  const { key } = useRoute();
+  const isSubscribed = useNavigationState(({ routes, index }) => routes[index]?.key === key);
   const { refetch, fetchNextPage } = employeePages.useInfiniteQuerySubscription(filter, {
-    skip: !isTabSelected,
+    skip: !isSubscribed,
   });
-  const state = employeePages.useInfiniteQueryState(filter);
-
-  // RTK Query drops fetchNextPage during a refetch, and live updates make those frequent.
-  // So the request is kept until the list is idle.
-  const filterKey = JSON.stringify(filter);
-  const [pageRequest, setPageRequest] = useState({ filterKey, pageCount: 1 });
-  const pageCount = state.currentData?.pages.length ?? 0;
-  const isLoadingMore =
-    state.hasNextPage &&
-    !state.isError &&
-    pageRequest.filterKey === filterKey &&
-    pageRequest.pageCount > pageCount;
-
-  useEffect(() => {
-    if (isLoadingMore && isTabSelected && !state.isFetching) void fetchNextPage();
-  }, [fetchNextPage, isLoadingMore, isTabSelected, state.isFetching]);
-
-  return {
-    ...state,
-    refetch,
-    isLoadingMore,
-    isSubscribed: isTabSelected,
-    requestNextPage: () => setPageRequest({ filterKey, pageCount: pageCount + 1 }),
-  };
+  const query = { ...employeePages.useInfiniteQueryState(filter), refetch, fetchNextPage };
+  const pagingProps = usePaging({ ...query, hasNextPage: query.hasNextPage && isSubscribed });
+  return { query, isSubscribed, pagingProps };
 }

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { advanceTime, buildAdmin, buildManager, buildPage, replyError } from '@/test';
+import { pressControl } from '@/test/formActions';
 import { buildCentreProgress, buildDashboard } from '@/test/progressFactories';
 import { renderApp } from '@/test/renderApp';
 
@@ -19,8 +20,6 @@ const renderDashboard = (reply = replyByCentre, options = {}) =>
     routes: { 'GET /dashboard': reply, 'GET /employees': buildPage([], { workingCount: 0 }) },
     ...options,
   });
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 const buildSetupDashboard = (setup) =>
   buildDashboard([], {
@@ -60,7 +59,7 @@ it('shows "No tasks today" instead of 0%', async () => {
 it('shows completion by area after a press on a bar', async () => {
   await renderDashboard();
 
-  await pressButton(/^Lakeside Tower, 40%/);
+  await pressControl(/^Lakeside Tower, 40%/);
 
   expect(await screen.findByText('Pantry')).toBeVisible();
   expect(screen.getByText('4 of 10 tasks done')).toBeVisible();
@@ -68,19 +67,22 @@ it('shows completion by area after a press on a bar', async () => {
 
 it("leads from a centre to that centre's people", async () => {
   const app = await renderDashboard();
-  await pressButton(/^Lakeside Tower, 40%/);
+  await pressControl(/^Lakeside Tower, 40%/);
 
-  await pressButton("See this centre's people");
+  await pressControl("See this centre's people");
 
   expect(app.network.getRequests('GET /employees').at(-1).query.centreId).toBe('centre-2');
 });
 
-it('leads from the open issues to the board', async () => {
-  const app = await renderDashboard();
+it('leads to the open issues, whichever status the board showed last', async () => {
+  await renderDashboard();
+  await pressControl('Issues', 'tab');
+  await pressControl(/^Resolved/, 'radio');
+  await pressControl('Dashboard', 'tab');
 
-  await pressButton('4 open issues');
+  await pressControl('4 open issues');
 
-  expect(app.network.getRequests('GET /issues')).not.toHaveLength(0);
+  expect(screen.getByRole('radio', { name: /^Open/ })).toBeChecked();
 });
 
 it('says when it is polling instead of live', async () => {
@@ -91,6 +93,22 @@ it('says when it is polling instead of live', async () => {
   app.events.close();
 
   expect(await screen.findByText('Updates every 30 s')).toBeVisible();
+});
+
+it('shows ticks made while the server restarted, untouched and on one stream', async () => {
+  const buildTotals = (doneCount) => buildDashboard([buildCentreProgress({ doneCount })]);
+  const app = await renderDashboard(buildTotals(3));
+  await screen.findByText('3 of 10 tasks done');
+  app.events.isUnavailable = true;
+  app.events.close();
+  await advanceTime(5000);
+
+  app.network.on('GET /dashboard', buildTotals(5));
+  app.events.isUnavailable = false;
+  await advanceTime(25_000);
+
+  expect(screen.getByText('5 of 10 tasks done')).toBeVisible();
+  expect(app.events.countStreams()).toBe(1);
 });
 
 it('keeps the saved totals and their own date when offline on the next day', async () => {
@@ -123,7 +141,7 @@ it('loads on retry after a failure', async () => {
   await advanceTime(5000);
   app.network.on('GET /dashboard', replyByCentre);
 
-  await pressButton(/Try again|Retry/);
+  await pressControl(/Try again|Retry/);
 
   expect(await screen.findByText('13 of 20 tasks done')).toBeVisible();
 });

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildDailyTask, buildManager } from '@/test';
+import { pressControl } from '@/test/formActions';
 import { buildEmployee } from '@/test/progressFactories';
 import { renderScreen } from '@/test/renderScreen';
 
@@ -35,8 +36,6 @@ const renderDetail = (tasks = [pendingTask, lateTask, latestTask], employeeField
     },
   });
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-
 it('lists Pending, then Done with the latest first', async () => {
   await renderDetail();
 
@@ -62,7 +61,7 @@ it('marks a late sync and a library photo', async () => {
 it('opens Task detail from a row', async () => {
   const app = await renderDetail();
 
-  await pressButton(/^Water the plants/);
+  await pressControl(/^Water the plants/);
 
   expect(app.navigation.getCurrentRoute()).toMatchObject({
     name: 'TaskDetail',
@@ -74,7 +73,7 @@ it('steps back a day, and not past today', async () => {
   const app = await renderDetail();
   expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
 
-  await pressButton('Previous day');
+  await pressControl('Previous day');
 
   expect(app.network.getRequests('GET /employees/:id/tasks').at(-1).query).toEqual({
     date: '2027-01-10',
@@ -85,8 +84,8 @@ it('steps back a day, and not past today', async () => {
 it('loads a date from the calendar', async () => {
   const app = await renderDetail();
 
-  await pressButton(/^Choose a date/);
-  await pressButton('Monday 4 January 2027');
+  await pressControl(/^Choose a date/);
+  await pressControl('Monday 4 January 2027');
 
   expect(app.network.getRequests('GET /employees/:id/tasks').at(-1).query).toEqual({
     date: '2027-01-04',
@@ -96,7 +95,7 @@ it('loads a date from the calendar', async () => {
 it("opens the person's away dates", async () => {
   const app = await renderDetail();
 
-  await pressButton('Mark away');
+  await pressControl('Mark away');
 
   expect(app.navigation.getCurrentRoute()).toMatchObject({
     name: 'Absences',

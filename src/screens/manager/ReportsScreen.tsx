@@ -63,7 +63,7 @@ export function ReportsScreen({ navigation }: RootScreenProps<'Reports'>) {
               days={summary.days}
               threshold={summary.onTrackThreshold}
               today={today}
-              onDayPress={(date) => navigation.popTo('Tabs', { screen: 'Team', params: { date } })}
+              onDayPress={(date) => navigation.navigate('TeamOnDate', { date })}
             />
             <MissedTasks tasks={summary.mostMissedTasks} />
           </>

@@ -2,13 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { advanceTime, buildManager, buildPage } from '@/test';
+import { pressControl } from '@/test/formActions';
 import { buildCentreProgress, buildDashboard, buildEmployee } from '@/test/progressFactories';
 import { renderApp } from '@/test/renderApp';
 
 const buildList = (employees, overrides = {}) =>
   buildPage(employees, { workingCount: 16, ...overrides });
-
-const pressRole = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
 async function renderTeam(reply = buildList([buildEmployee()]), options = {}) {
   const app = await renderApp({
@@ -16,7 +15,7 @@ async function renderTeam(reply = buildList([buildEmployee()]), options = {}) {
     routes: { 'GET /dashboard': buildDashboard([buildCentreProgress()]), 'GET /employees': reply },
     ...options,
   });
-  await pressRole('tab', 'Team');
+  await pressControl('Team', 'tab');
   await advanceTime(2000);
   return Object.assign(app, {
     getLastQuery: () => app.network.getRequests('GET /employees').at(-1).query,
@@ -44,8 +43,8 @@ it.each([
 it('requests the chosen order', async () => {
   const app = await renderTeam();
 
-  await pressRole('button', 'Sort by, Lowest first');
-  await pressRole('radio', 'Most pending');
+  await pressControl('Sort by, Lowest first');
+  await pressControl('Most pending', 'radio');
 
   expect(app.getLastQuery()).toEqual({ sort: 'pending', order: 'desc' });
 });
@@ -65,8 +64,8 @@ it('searches once after typing stops', async () => {
 it('shows a past date from the calendar', async () => {
   const app = await renderTeam();
 
-  await pressRole('button', 'Choose a date');
-  await pressRole('button', 'Friday 8 January 2027');
+  await pressControl('Choose a date');
+  await pressControl('Friday 8 January 2027');
 
   expect(await screen.findByText('16 people had tasks on 8 Jan')).toBeVisible();
   expect(app.getLastQuery().date).toBe('2027-01-08');
@@ -102,7 +101,7 @@ it('loads the next page when the end is reached during a live refetch', async ()
 
 it('refetches on return, and not while another tab is selected', async () => {
   const app = await renderTeam();
-  await pressRole('tab', 'Dashboard');
+  await pressControl('Dashboard', 'tab');
   await advanceTime(2000);
   const initialCount = app.network.getRequests('GET /employees').length;
 
@@ -110,7 +109,7 @@ it('refetches on return, and not while another tab is selected', async () => {
   await advanceTime(2000);
   expect(app.network.getRequests('GET /employees')).toHaveLength(initialCount);
 
-  await pressRole('tab', 'Team');
+  await pressControl('Team', 'tab');
   await advanceTime();
   expect(app.network.getRequests('GET /employees')).toHaveLength(initialCount + 1);
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,9 +21,10 @@ import { TeamFilters } from '@/features/progress/TeamFilters';
 import { useCurrentDates, useRefetchAtMidnight } from '@/features/progress/useCurrentDates';
 import { useEmployeePages } from '@/features/progress/useEmployeePages';
 import { formatDate } from '@/i18n/format';
-import type { TabScreenProps } from '@/navigation/routes';
+import type { RootScreenProps, TabScreenProps } from '@/navigation/routes';
 
-export function TeamScreen({ navigation, route }: TabScreenProps<'Team'>) {
+export function TeamScreen({ route }: TabScreenProps<'Team'> | RootScreenProps<'TeamOnDate'>) {
+  const navigation = useNavigation<TabScreenProps<'Team'>['navigation']>();
   const { t } = useTranslation('progress');
   const { centreId } = useCentreFilter();
   const { datesKey, today, earliestToday } = useCurrentDates(centreId);
@@ -31,10 +33,16 @@ export function TeamScreen({ navigation, route }: TabScreenProps<'Team'>) {
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim()) || undefined;
   const date = route.params?.date;
+  const isTab = route.name === 'Team';
 
-  const query = useEmployeePages({ centreId, date, search, ...employeeSorts[sortKey] });
+  const { query, isSubscribed, pagingProps } = useEmployeePages({
+    centreId,
+    date,
+    search,
+    ...employeeSorts[sortKey],
+  });
   const refreshProps = useRefresh(query);
-  useRefetchAtMidnight(query, datesKey, query.isSubscribed);
+  useRefetchAtMidnight(query, datesKey, isSubscribed);
   const data = getQueryData(query);
   const employees = getPageItems(data);
 
@@ -60,7 +68,8 @@ export function TeamScreen({ navigation, route }: TabScreenProps<'Team'>) {
     <Screen
       title={t('team.title')}
       subtitle={getSubtitle()}
-      action={<AlertsBell />}
+      leading={isTab ? undefined : 'back'}
+      action={isTab && <AlertsBell />}
       headerContent={
         <Row gap="sm">
           <CentreFilter fill />
@@ -101,8 +110,7 @@ export function TeamScreen({ navigation, route }: TabScreenProps<'Team'>) {
             />
           </QueryFallback>
         }
-        onEndReached={query.requestNextPage}
-        isLoadingMore={query.isLoadingMore}
+        {...pagingProps}
         {...refreshProps}
       />
     </Screen>
