@@ -21,6 +21,7 @@ import { EmployeeDetailScreen } from '@/screens/manager/EmployeeDetailScreen';
 import { ReportsScreen } from '@/screens/manager/ReportsScreen';
 import { TaskSetAssignmentsScreen } from '@/screens/manager/TaskSetAssignmentsScreen';
 import { TaskSetEditorScreen } from '@/screens/manager/TaskSetEditorScreen';
+import { TeamScreen } from '@/screens/manager/TeamScreen';
 
 import { ManagerTabs } from './ManagerTabs';
 import { screenOptions, Stack } from './navigators';
@@ -52,6 +53,7 @@ export function MainStack({ role }: { role: Role }) {
           <Stack.Screen name="Visitors" component={VisitorsScreen} />
           <Stack.Screen name="ServiceRequests" component={ServiceRequestsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="TeamOnDate" component={TeamScreen} />
           <Stack.Screen name="EmployeeDetail" component={EmployeeDetailScreen} />
           <Stack.Screen name="Reports" component={ReportsScreen} />
           <Stack.Screen name="TaskSetEditor" component={TaskSetEditorScreen} />
