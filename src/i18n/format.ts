@@ -80,6 +80,12 @@ export function formatDateTime(timestamp: string, nowMs = Date.now()): string {
   });
 }
 
+/** "08:12" on the current date, otherwise "Yesterday at 08:12". */
+export function formatShortDateTime(timestamp: string, nowMs: number): string {
+  const isToday = getDate(timestamp) === getTodayAtOffset(timestamp, nowMs);
+  return isToday ? formatTime(timestamp) : formatDateTime(timestamp, nowMs);
+}
+
 /** "Just now", "12 min ago", "2 h ago" on the same date, then the day label. */
 export function formatRelativeTime(timestamp: string, nowMs = Date.now()): string {
   const elapsedMinutes = Math.floor((nowMs - parseISO(timestamp).getTime()) / minuteMs);
