@@ -23,6 +23,7 @@ const screenshotProjects = ['en', 'hi'].flatMap((language) => [
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },
