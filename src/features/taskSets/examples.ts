@@ -7,7 +7,7 @@ import type { Content } from './content';
 
 type ExampleText = typeof en.taskSets.examples;
 
-export interface Example {
+interface Example {
   key: keyof ExampleText['names'];
   icon: IconName;
   templates: { key: keyof ExampleText['tasks']; area: Area; photoRequired?: true }[];

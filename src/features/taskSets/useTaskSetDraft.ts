@@ -11,7 +11,7 @@ export interface Revision extends Content {
   version: number;
 }
 
-export interface TaskSetDraft extends Content {
+interface TaskSetDraft extends Content {
   base: Revision;
 }
 

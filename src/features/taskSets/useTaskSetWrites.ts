@@ -8,7 +8,7 @@ import { useClientId } from '@/api/useClientId';
 
 import { type Content, getContent, isSameContent } from './content';
 
-export interface SaveResult {
+interface SaveResult {
   data?: TaskSet;
   error?: unknown;
 }
