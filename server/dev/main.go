@@ -87,6 +87,8 @@ func runServer(ctx context.Context, settings options) error {
 		Now:          time.Now,
 		Logger:       slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Middleware:   []gin.HandlerFunc{newPreviewCORS()},
+		// miniredis starts a Lua interpreter for each poll, which costs CPU at idle.
+		JobPollInterval: 3 * time.Second,
 	}
 	if !settings.isEmpty {
 		logins, err := demo.ReadLogins(settings.accountsPath)

@@ -100,11 +100,12 @@ func (b *Backend) StartInstance(t testing.TB) *Server {
 		ObjectStore: objectstore.New(objectstore.Config{
 			Endpoint: b.storeURL, Region: "us-east-1", Bucket: BucketName, AccessKeyID: "test", SecretAccessKey: "test",
 		}),
-		Mailer:       b.Mailbox,
-		TokenKey:     []byte("a-token-key-of-32-bytes-for-test"),
-		PasswordCost: bcrypt.MinCost,
-		Now:          b.Clock.Now,
-		Logger:       slog.New(slog.NewJSONHandler(&b.Logs, nil)),
+		Mailer:          b.Mailbox,
+		TokenKey:        []byte("a-token-key-of-32-bytes-for-test"),
+		PasswordCost:    bcrypt.MinCost,
+		Now:             b.Clock.Now,
+		JobPollInterval: 250 * time.Millisecond,
+		Logger:          slog.New(slog.NewJSONHandler(&b.Logs, nil)),
 	}
 	instance, err := app.New(dependencies)
 	require.NoError(t, err)

@@ -41,6 +41,8 @@ type Dependencies struct {
 	PasswordCost int
 	Now          func() time.Time
 	Logger       *slog.Logger
+	// JobPollInterval is the value of jobs.Runner.PollInterval.
+	JobPollInterval time.Duration
 	// Middleware runs before authentication.
 	Middleware []gin.HandlerFunc
 }
@@ -87,13 +89,14 @@ func New(dependencies Dependencies) (*App, error) {
 		return nil, err
 	}
 	jobRunner := &jobs.Runner{
-		Redis:    dependencies.Redis,
-		Logger:   logger,
-		Mailer:   dependencies.Mailer,
-		Auth:     services.Auth,
-		Media:    services.Media,
-		Progress: services.Progress,
-		Tasks:    services.Tasks,
+		Redis:        dependencies.Redis,
+		Logger:       logger,
+		PollInterval: dependencies.JobPollInterval,
+		Mailer:       dependencies.Mailer,
+		Auth:         services.Auth,
+		Media:        services.Media,
+		Progress:     services.Progress,
+		Tasks:        services.Tasks,
 	}
 	return &App{Handler: handler, Services: services, Jobs: jobRunner}, nil
 }

@@ -20,8 +20,7 @@ import (
 )
 
 const (
-	workerCount  = 4
-	pollInterval = 250 * time.Millisecond
+	workerCount = 4
 	// shutdownTimeout is how long running jobs get to finish. The rest go back to their queue.
 	shutdownTimeout = 3 * time.Second
 	// uniquenessWindow drops the duplicates that other instances schedule while a job is queued or
@@ -33,6 +32,8 @@ const (
 type Runner struct {
 	Redis  *redis.Client
 	Logger *slog.Logger
+	// PollInterval is how often idle workers check the queues. Zero is asynq's default of one second.
+	PollInterval time.Duration
 	// Mailer is nil when mail is not configured.
 	Mailer   mail.Sender
 	Auth     *auth.Service
@@ -80,7 +81,7 @@ func (r *Runner) Run(ctx context.Context) error {
 	server := asynq.NewServer(redisConnector{r.Redis.Options()}, asynq.Config{
 		Concurrency:       workerCount,
 		Queues:            map[string]int{jobqueue.MailQueueName: 1, jobqueue.PeriodicQueueName: 1},
-		TaskCheckInterval: pollInterval,
+		TaskCheckInterval: r.PollInterval,
 		ShutdownTimeout:   shutdownTimeout,
 		Logger:            logger,
 		LogLevel:          asynq.WarnLevel,
