@@ -3,10 +3,10 @@ import { setupListeners } from '@reduxjs/toolkit/query';
 import { api } from '@/api';
 import { backoffSkipped } from '@/features/outbox/outboxSlice';
 import { selectUserId } from '@/features/session/sessionSlice';
-import { observeStore } from '@/store/observeStore';
 import type { StoreContext } from '@/store/types';
 
 import { recordReachability, selectIsOffline } from './connectionSlice';
+import { observeReconnect } from './observeReconnect';
 
 const probeIntervalMs = 10_000;
 
@@ -34,8 +34,7 @@ export function startConnectionMonitor({ store, services, signal }: StoreContext
       dispatch(onOnline());
     }
 
-    observeStore({ store, signal }, selectIsOffline, (isOffline, wasOffline) => {
-      if (isOffline || !wasOffline) return;
+    observeReconnect({ store, signal }, () => {
       dispatch(backoffSkipped());
       if (Math.abs(Date.now() - lastRefetchAtMs) >= minRefetchIntervalMs) refetchQueries();
     });

@@ -1,1 +1,1 @@
-export { useLiveStatus, type LiveStatus } from './useLiveStatus';
+export { useLiveStatus } from './useLiveStatus';

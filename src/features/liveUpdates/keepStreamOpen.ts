@@ -1,6 +1,5 @@
 import { api, type EventType } from '@/api';
-import { selectIsOffline } from '@/features/connection/connectionSlice';
-import { observeStore } from '@/store/observeStore';
+import { observeReconnect } from '@/features/connection/observeReconnect';
 import type { StoreContext } from '@/store/types';
 
 import { createTagThrottle } from './createTagThrottle';
@@ -78,8 +77,8 @@ export function keepStreamOpen({ store, apiClient, signal }: StoreContext): void
     reconnectTimer = setTimeout(() => void connect(), getReconnectDelayMs(failureCount));
   }
 
-  observeStore({ store, signal }, selectIsOffline, (isOffline, wasOffline) => {
-    if (wasOffline && !isOffline && reconnectTimer !== undefined) void connect();
+  observeReconnect({ store, signal }, () => {
+    if (reconnectTimer !== undefined) void connect();
   });
   signal.addEventListener('abort', () => {
     stopPolling();

@@ -2,9 +2,9 @@ import type { ImageSource } from 'expo-image';
 import { useEffect, useRef, useState } from 'react';
 
 import { useApiClient, type PhotoSize } from '@/api';
-import { selectIsOffline } from '@/features/connection/connectionSlice';
+import { observeReconnect } from '@/features/connection/observeReconnect';
 import { useServices } from '@/services';
-import { observeStore, useAppStore } from '@/store';
+import { useAppStore } from '@/store';
 
 import { diagnoseFailure, getRemoteSource, type PhotoFailure } from './loadPhotoSource';
 
@@ -43,9 +43,7 @@ export function usePhotoSource(photoKey: string, size: PhotoSize) {
       setState({});
     }
     const controller = new AbortController();
-    observeStore({ store, signal: controller.signal }, selectIsOffline, (isOffline, wasOffline) => {
-      if (wasOffline && !isOffline) retry();
-    });
+    observeReconnect({ store, signal: controller.signal }, retry);
     const removeListener = deviceEvents.onForegroundChange((isActive) => isActive && retry());
     return () => {
       controller.abort();

@@ -14,7 +14,14 @@ import { selectUnreadAlertCount, useAlertPagesInfiniteQuery } from '@/features/a
 import { markAlertsRead } from '@/features/alerts/alertThunks';
 import { groupAlertsByDay, type AlertListItem } from '@/features/alerts/groupAlertsByDay';
 import { useOpenAlert } from '@/features/alerts/useOpenAlert';
-import { getQueryData, QueryFallback, SyncBanner, useNow, useRefresh } from '@/features/connection';
+import {
+  getQueryData,
+  QueryFallback,
+  SyncBanner,
+  useNow,
+  usePaging,
+  useRefresh,
+} from '@/features/connection';
 import { formatDayLabel, getDate, getTodayAtOffset } from '@/i18n/format';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { spacing } from '@/theme';
@@ -81,8 +88,7 @@ export function AlertsScreen() {
             />
           </QueryFallback>
         }
-        onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-        isLoadingMore={query.isFetchingNextPage}
+        {...usePaging(query)}
         {...useRefresh(query)}
       />
     </Screen>

@@ -12,7 +12,14 @@ import { FilterChips } from '@/components/ui/FilterChips';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { AlertsBell } from '@/features/alerts/AlertsBell';
 import { CentreFilter, useCentreFilter } from '@/features/centres';
-import { QueryFallback, SyncBanner, useNow, useRefresh } from '@/features/connection';
+import {
+  PartialListFooter,
+  QueryFallback,
+  SyncBanner,
+  useNow,
+  usePaging,
+  useRefresh,
+} from '@/features/connection';
 import { enqueueRequestStatus } from '@/features/outbox';
 import { arrangeRequests } from '@/features/serviceRequests/arrangeRequests';
 import { ServiceRequestSheet } from '@/features/serviceRequests/ServiceRequestSheet';
@@ -37,6 +44,8 @@ export function ServiceRequestsScreen() {
   const status = filter === 'all' ? undefined : filter;
   const { query, requests, counts, hasMore } = useServiceRequestList({ centreId, status });
   const { pinnedRecords, pinRecord } = usePinnedRecords<ServiceRequest>();
+  const listedRequests = arrangeRequests(requests, status, pinnedRecords);
+  const hasOnlyLocalRequests = listedRequests.length > 0 && !counts;
   const hasCentreFilter = centres.length > 1;
 
   function addRequest() {
@@ -73,7 +82,7 @@ export function ServiceRequestsScreen() {
       floatingButton={<FloatingButton icon="add-line" label={t('add')} onPress={addRequest} />}
     >
       <List
-        data={arrangeRequests(requests, status, pinnedRecords)}
+        data={listedRequests}
         keyExtractor={({ id }) => id}
         renderItem={renderItem}
         header={
@@ -88,6 +97,7 @@ export function ServiceRequestsScreen() {
             ]}
           />
         }
+        footer={hasOnlyLocalRequests && <PartialListFooter query={query} />}
         empty={
           <QueryFallback query={query}>
             <EmptyState
@@ -97,8 +107,7 @@ export function ServiceRequestsScreen() {
             />
           </QueryFallback>
         }
-        onEndReached={() => hasMore && !query.isFetching && void query.fetchNextPage()}
-        isLoadingMore={query.isFetchingNextPage}
+        {...usePaging({ ...query, hasNextPage: hasMore })}
         {...useRefresh(query)}
       />
       <ServiceRequestSheet

@@ -10,7 +10,13 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Stack } from '@/components/ui/Stack';
 import { AlertsBell } from '@/features/alerts/AlertsBell';
 import { useCentreFilter } from '@/features/centres';
-import { QueryFallback, SyncBanner, useRefresh } from '@/features/connection';
+import {
+  PartialListFooter,
+  QueryFallback,
+  SyncBanner,
+  usePaging,
+  useRefresh,
+} from '@/features/connection';
 import { useCurrentUser } from '@/features/session';
 import { groupVisitors, type VisitorListItem } from '@/features/visitors/groupVisitors';
 import { useCheckOut } from '@/features/visitors/useCheckOut';
@@ -30,6 +36,7 @@ export function VisitorsScreen() {
   const listedVisitors = visitors.filter(
     (visitor) => isListed(visitor) || pinnedVisitors.has(visitor.id),
   );
+  const hasOnlyLocalVisitors = listedVisitors.length > 0 && !counts;
 
   function getSubtitle() {
     if (!counts) return defaultCentre?.name;
@@ -70,6 +77,7 @@ export function VisitorsScreen() {
         data={groupVisitors(listedVisitors, pinnedVisitors)}
         keyExtractor={({ visitor }) => visitor.id}
         renderItem={renderItem}
+        footer={hasOnlyLocalVisitors && <PartialListFooter query={query} />}
         empty={
           <QueryFallback query={query}>
             <EmptyState
@@ -79,8 +87,7 @@ export function VisitorsScreen() {
             />
           </QueryFallback>
         }
-        onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-        isLoadingMore={query.isFetchingNextPage}
+        {...usePaging(query)}
         {...useRefresh(query)}
       />
       {timeOutSheet}
