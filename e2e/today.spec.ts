@@ -82,7 +82,7 @@ test('a long press undoes a tick', async ({ team, openPhone }) => {
 });
 
 for (const width of [320, 390]) {
-  test(`no row moves when a tick brings the offline banner at ${width} dp`, async ({
+  test(`no row moves when a tick brings the offline notice at ${width} dp`, async ({
     team,
     openPhone,
   }) => {

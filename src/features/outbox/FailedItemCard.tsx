@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -11,6 +11,7 @@ import { usePhotoCapture } from '@/features/photos';
 import { formatDateTime } from '@/i18n/format';
 import { useAppDispatch } from '@/store';
 
+import { getFailureReason } from './getFailureReason';
 import { needsNewPhoto, recordTypesByKind, type OutboxItem } from './outboxItem';
 import { OutboxItemTile } from './OutboxItemTile';
 import { itemPhotoReplaced, itemRetried } from './outboxSlice';
@@ -38,6 +39,7 @@ interface FailedItemCardProps {
 export function FailedItemCard({ item, onDiscard }: FailedItemCardProps) {
   const { t } = useTranslation(['sync', 'common']);
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const nowMs = useNow();
   const { capturePhoto, busyTargets, captureSheet } = usePhotoCapture();
   const isPhotoFailure = needsNewPhoto(item);
@@ -54,7 +56,7 @@ export function FailedItemCard({ item, onDiscard }: FailedItemCardProps) {
         <OutboxItemTile item={item} />
         <Stack gap="none" fill>
           <Text variant="bodyMedium">{item.title}</Text>
-          <Text color="danger">{getErrorMessage({ code: item.lastError })}</Text>
+          <Text color="danger">{getFailureReason(item)}</Text>
         </Stack>
       </Row>
       {detailText ? <Text selectable>{detailText}</Text> : null}
@@ -74,6 +76,15 @@ export function FailedItemCard({ item, onDiscard }: FailedItemCardProps) {
               : dispatch(itemRetried(item.id))
           }
         />
+        {item.kind === 'issue_create' && !isPhotoFailure && (
+          <Button
+            {...getLabels(t('common:actions.edit'))}
+            variant="tonal"
+            compact
+            fill
+            onPress={() => navigation.navigate('RaiseIssue', { failedIssueId: item.id })}
+          />
+        )}
         <Button
           {...getLabels(t('discard.action'))}
           variant="danger"

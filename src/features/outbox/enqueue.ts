@@ -14,14 +14,13 @@ import type { LocalPhoto } from '@/services';
 import type { AppThunk } from '@/store/types';
 
 import {
-  needsNewPhoto,
   type IssueFields,
   type OutboxItem,
   type OutboxOperation,
   type ServiceRequestFields,
   type VisitorFields,
 } from './outboxItem';
-import { selectRecordItems } from './outboxSelectors';
+import { selectCompletionAwaitingPhoto, selectRecordItems } from './outboxSelectors';
 import { itemPhotoReplaced, itemQueued } from './outboxSlice';
 
 interface WriteOptions {
@@ -78,9 +77,9 @@ function enqueueTaskAction(
   timeMs?: number,
 ): AppThunk {
   return (dispatch, getState) => {
-    const lastItem = selectRecordItems(getState(), task.id).at(-1);
-    if (photo && lastItem?.kind === 'task_completion' && needsNewPhoto(lastItem)) {
-      dispatch(itemPhotoReplaced({ id: lastItem.id, photo }));
+    const failedCompletion = selectCompletionAwaitingPhoto(getState(), task.id);
+    if (photo && failedCompletion) {
+      dispatch(itemPhotoReplaced({ id: failedCompletion.id, photo }));
       return;
     }
     const { id: recordId, centreId, title, lastActionAt: previousActionAt } = task;

@@ -1,8 +1,8 @@
 export * from './enqueue';
 export * from './outboxHooks';
-export { needsNewPhoto } from './outboxItem';
 export type { IssueFields, OutboxItem, ServiceRequestFields, VisitorFields } from './outboxItem';
 export {
+  selectCompletionAwaitingPhoto,
   selectFailedItems,
   selectOutboxItems,
   selectRecordItems,
@@ -11,13 +11,7 @@ export {
   selectWaitingItems,
   type SyncState,
 } from './outboxSelectors';
-export {
-  backoffSkipped,
-  itemCorrected,
-  itemDiscarded,
-  itemPhotoReplaced,
-  itemRetried,
-} from './outboxSlice';
+export { backoffSkipped, itemCorrected, itemRetried } from './outboxSlice';
 export { selectRecord, selectRecordList, selectRecords } from './recordSelectors';
 export { uploadPhoto } from './uploadPhoto';
 export { RecordSyncLabel } from './RecordSyncLabel';

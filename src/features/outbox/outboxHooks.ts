@@ -8,7 +8,6 @@ import {
   getRequestedAtMs,
   selectRecord,
   selectRecordList,
-  selectRecords,
   type QueryTimes,
 } from './recordSelectors';
 
@@ -20,16 +19,9 @@ export function useRecord<Value extends SyncedRecord>(
   return useAppSelector((state) => selectRecord(state, recordId, fetchedRecord));
 }
 
-/** Returns `fetchedRecords` with local changes applied. */
-export function useRecords<Value extends SyncedRecord>(
-  fetchedRecords: readonly Value[] | undefined,
-): Value[] {
-  return useAppSelector((state) => selectRecords(state, fetchedRecords), shallowEqual);
-}
-
 /**
- * Like useRecords, and adds the local records that `query` has not fetched yet. The caller
- * applies the list's filter and order to the result.
+ * Returns `fetchedRecords` with local changes applied, and the local records that `query` has not
+ * fetched yet. The caller applies the list's filter and order to the result.
  */
 export function useRecordList<Type extends SyncedRecordType>(
   recordType: Type,

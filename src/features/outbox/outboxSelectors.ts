@@ -4,7 +4,7 @@ import type { RequestErrorCode } from '@/api';
 import { selectUserId } from '@/features/session/sessionSlice';
 import type { RootState } from '@/store/types';
 
-import { hasFailed, type OutboxItem } from './outboxItem';
+import { hasFailed, needsNewPhoto, type OutboxItem } from './outboxItem';
 
 export type SyncState =
   | { status: 'synced' | 'sending' | 'pending' }
@@ -32,7 +32,7 @@ export const selectWaitingItems = createSelector(selectOutboxItems, (items) =>
 
 export const selectUnsentCount = (state: RootState) => selectOutboxItems(state).length;
 
-export const selectItemsByRecordId = createSelector(selectOutboxItems, (items) => {
+const selectItemsByRecordId = createSelector(selectOutboxItems, (items) => {
   const itemsByRecordId = new Map<string, OutboxItem[]>();
   for (const item of items) {
     itemsByRecordId.set(item.recordId, [...(itemsByRecordId.get(item.recordId) ?? []), item]);
@@ -42,6 +42,15 @@ export const selectItemsByRecordId = createSelector(selectOutboxItems, (items) =
 
 export function selectRecordItems(state: RootState, recordId: string): OutboxItem[] {
   return selectItemsByRecordId(state).get(recordId) ?? noItems;
+}
+
+/** The task's last item, if that is a completion that a new photo can correct. */
+export function selectCompletionAwaitingPhoto(
+  state: RootState,
+  taskId: string,
+): OutboxItem | undefined {
+  const item = selectRecordItems(state, taskId).at(-1);
+  return item?.kind === 'task_completion' && needsNewPhoto(item) ? item : undefined;
 }
 
 /** The oldest item of each record, unless it has failed. Only these may be sent. */

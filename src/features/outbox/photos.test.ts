@@ -6,11 +6,11 @@ import { startOutboxApp } from '@/test/startOutboxApp';
 import {
   enqueueCompletion,
   enqueueTaskPhoto,
-  needsNewPhoto,
   selectFailedItems,
   selectOutboxItems,
   selectRecord,
 } from '.';
+import { needsNewPhoto } from './outboxItem';
 
 const dayMs = 24 * 60 * 60 * 1000;
 const task = buildDailyTask({ photoRequired: true });

@@ -78,8 +78,9 @@ export function selectRecordList<Type extends SyncedRecordType>(
   fetchedRecords: readonly RecordsByType[Type][] = [],
   requestedAtMs = 0,
 ): RecordsByType[Type][] {
+  // An update changes no list, and the last reply for its issue can be long out of date.
   const queuedIds = selectOutboxItems(state)
-    .filter((item) => recordTypesByKind[item.kind] === recordType)
+    .filter(({ kind }) => recordTypesByKind[kind] === recordType && kind !== 'issue_update')
     .map((item) => item.recordId)
     .reverse();
   const acknowledgedIds = state.acknowledgements.entries

@@ -22,7 +22,7 @@ const tagsByRecordType: Record<SyncedRecordType, EventType | null> = {
   serviceRequest: 'service_requests',
 };
 
-export function getRetryDelayMs(previousAttemptCount: number): number {
+function getRetryDelayMs(previousAttemptCount: number): number {
   return initialRetryDelaysMs[previousAttemptCount] ?? maxRetryDelayMs;
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import type { Area, DailyTask } from '@/api';
 import { List } from '@/components/layout/List';
@@ -38,11 +38,10 @@ const getItemType = (item: ChecklistItem) => item.type;
 
 interface ChecklistListProps extends RefreshProps {
   fetchedTasks: readonly DailyTask[];
-  footer?: ReactNode;
 }
 
 /** One day's tasks by area. An area collapses on a tap, or on mounting if it is complete. */
-export function ChecklistList({ fetchedTasks, ...listProps }: ChecklistListProps) {
+export function ChecklistList({ fetchedTasks, ...refreshProps }: ChecklistListProps) {
   const store = useAppStore();
   const { actions, isSavingPhoto, captureSheet } = useTaskActions();
   const groups = useMemo(() => groupByArea(fetchedTasks), [fetchedTasks]);
@@ -89,7 +88,7 @@ export function ChecklistList({ fetchedTasks, ...listProps }: ChecklistListProps
         keyExtractor={getItemKey}
         getItemType={getItemType}
         renderItem={renderItem}
-        {...listProps}
+        {...refreshProps}
       />
       {captureSheet}
     </>

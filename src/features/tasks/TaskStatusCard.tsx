@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RecordSyncLabel, useSyncState } from '@/features/outbox';
 import { formatDateTime, formatDate } from '@/i18n/format';
+import { formatUserName } from '@/i18n/formatUserName';
 
 import { getReviewNotes } from './taskText';
 
@@ -22,7 +23,8 @@ export function TaskStatusCard({ task, isOwn, nowMs }: TaskStatusCardProps) {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
   const syncState = useSyncState(task.id);
-  const { completedAt, userName } = task;
+  const { completedAt } = task;
+  const userName = formatUserName(task.userName);
   const details = completedAt
     ? [formatDateTime(completedAt, nowMs)]
     : [userName, formatDate(task.date)];

@@ -4,15 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import type { DailyTask, PhotoSource } from '@/api';
-import {
-  enqueueCompletion,
-  enqueueUndo,
-  needsNewPhoto,
-  selectRecordItems,
-} from '@/features/outbox';
+import { enqueueCompletion, enqueueUndo, selectCompletionAwaitingPhoto } from '@/features/outbox';
 import { usePhotoCapture, type CaptureTarget } from '@/features/photos';
 import type { LocalPhoto } from '@/services';
-import { useAppStore, type RootState } from '@/store';
+import { useAppStore } from '@/store';
 
 import { isPhotoOutstanding } from './taskCounts';
 
@@ -35,11 +30,6 @@ function confirmAction(announcement: string, style: Haptics.ImpactFeedbackStyle)
   AccessibilityInfo.announceForAccessibility(announcement);
 }
 
-function hasCompletionAwaitingPhoto(state: RootState, taskId: string): boolean {
-  const lastItem = selectRecordItems(state, taskId).at(-1);
-  return lastItem?.kind === 'task_completion' && needsNewPhoto(lastItem);
-}
-
 /** `actions` is stable. Render `captureSheet`. */
 export function useTaskActions() {
   const { t } = useTranslation('tasks');
@@ -56,10 +46,12 @@ export function useTaskActions() {
   const { capturePhoto, busyTargets, captureSheet } = usePhotoCapture(confirmPhoto);
 
   const actions = useMemo<TaskActions>(() => {
+    const hasCompletionAwaitingPhoto = ({ id }: DailyTask) =>
+      selectCompletionAwaitingPhoto(store.getState(), id) !== undefined;
+
     function attachPhoto(task: DailyTask, source?: PhotoSource) {
       const completesTask =
-        (task.status === 'pending' && task.photoRequired) ||
-        hasCompletionAwaitingPhoto(store.getState(), task.id);
+        (task.status === 'pending' && task.photoRequired) || hasCompletionAwaitingPhoto(task);
       const { id, centreId, title, lastActionAt } = task;
       void capturePhoto(
         { kind: 'task', task: { id, centreId, title, lastActionAt }, completesTask },
@@ -67,7 +59,7 @@ export function useTaskActions() {
       );
     }
     function completeTask(task: DailyTask) {
-      if (isPhotoOutstanding(task) || hasCompletionAwaitingPhoto(store.getState(), task.id)) {
+      if (isPhotoOutstanding(task) || hasCompletionAwaitingPhoto(task)) {
         attachPhoto(task);
         return;
       }

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import { QueryFallback, SyncBanner, useRefresh } from '@/features/connection';
+import { useSyncState } from '@/features/outbox';
 import {
   TaskDetails,
   TaskFooter,
@@ -20,6 +21,7 @@ export function TaskDetailScreen({ navigation, route }: RootScreenProps<'TaskDet
   const { t } = useTranslation('tasks');
   const { task, query, nowMs, isOwn, isEditable } = useTask(taskId);
   const { actions, isSavingPhoto, captureSheet } = useTaskActions();
+  const hasFailedChange = useSyncState(taskId).status === 'failed';
   const refreshProps = useRefresh(query);
   const controlProps = task &&
     isEditable && { task, actions, isSavingPhoto: isSavingPhoto(taskId) };
@@ -36,7 +38,7 @@ export function TaskDetailScreen({ navigation, route }: RootScreenProps<'TaskDet
           onPress={() => navigation.navigate('RaiseIssue', { area: task?.area })}
         />
       }
-      banner={<SyncBanner query={query} />}
+      banner={!hasFailedChange && <SyncBanner query={query} />}
       footer={controlProps && <TaskFooter {...controlProps} />}
     >
       <ScrollBody {...refreshProps}>
