@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, buildChecklist, buildIssue, buildPage, replyError, testNow } from '@/test';
+import { buildChecklist, buildIssue, buildPage, replyError, testNow } from '@/test';
 
+import { pressControl } from './formActions';
 import { renderApp } from './renderApp';
 
 const transitions = {
@@ -103,12 +104,7 @@ export const queryButton = (name) => screen.queryByRole('button', { name });
 export const getField = (label) => screen.getByLabelText(label, { exact: true });
 export const enterText = (label, text) => fireEvent.changeText(getField(label), text);
 
-export async function press(name, role = 'button') {
-  await userEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
-export const openIssuesTab = () => press('Issues', 'tab');
+export const openIssuesTab = () => pressControl('Issues', 'tab');
 
 /** Renders the app on its Issues tab. `app.issues` is the server's state. */
 export async function renderIssuesTab({ issues = [], routes, ...options } = {}) {
@@ -122,13 +118,13 @@ export async function renderIssuesTab({ issues = [], routes, ...options } = {}) 
 }
 
 export async function fillIssueForm({ title, note = '', hasPhoto = false }) {
-  await press('Raise issue');
+  await pressControl('Raise issue');
   enterText('Title', title);
   enterText('Note', note);
-  if (hasPhoto) await press('Take photo');
+  if (hasPhoto) await pressControl('Take photo');
 }
 
 export async function submitIssue(fields) {
   await fillIssueForm(fields);
-  await press('Submit issue');
+  await pressControl('Submit issue');
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { advanceTime, buildAdmin, buildPage, buildServiceRequest, replyNever } from '@/test';
+import { pressControl } from '@/test/formActions';
 import { renderApp } from '@/test/renderApp';
 
 import { FakePushGateway } from '../../../dev/FakePushGateway';
@@ -60,11 +61,6 @@ async function renderWithAlerts(initialAlerts, { gatewayOptions, routes, ...opti
   return { app, gateway, addAlerts, listShownBodies };
 }
 
-async function pressButton(name) {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 describe('notifications', () => {
   it('shows none of the alerts that are older than the sign-in', async () => {
     const { listShownBodies } = await renderWithAlerts([buildAlert(), buildAlert()]);
@@ -97,7 +93,7 @@ describe('notifications', () => {
     const { app, addAlerts } = await renderWithAlerts([], { gatewayOptions });
 
     await addAlerts(buildAlert());
-    await pressButton('Alerts, 1 unread');
+    await pressControl('Alerts, 1 unread');
 
     expect(screen.getByText('Leaking tap')).toBeOnTheScreen();
     expect(app.network.getRequests('PUT /me/push-tokens')).toEqual([]);
@@ -140,7 +136,7 @@ describe('the Alerts screen', () => {
   it('groups alerts by day', async () => {
     await renderWithAlerts([buildAlert(), buildOverdueAlert('2027-01-10')]);
 
-    await pressButton(/^Alerts/);
+    await pressControl(/^Alerts/);
 
     expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
@@ -150,7 +146,7 @@ describe('the Alerts screen', () => {
   it('lists an alert of a type that this version does not know', async () => {
     await renderWithAlerts([buildAlert({ type: 'type_of_a_newer_server' })]);
 
-    await pressButton(/^Alerts/);
+    await pressControl(/^Alerts/);
 
     expect(screen.getByText('New alert')).toBeOnTheScreen();
   });
@@ -158,20 +154,20 @@ describe('the Alerts screen', () => {
   it('marks all as read before the server replies', async () => {
     const routes = { 'POST /alerts/read': replyNever };
     await renderWithAlerts([buildAlert(), buildAlert()], { routes });
-    await pressButton(/^Alerts/);
+    await pressControl(/^Alerts/);
     expect(screen.getAllByRole('button', { name: /^Unread/ })).toHaveLength(2);
 
-    await pressButton('Mark all read');
+    await pressControl('Mark all read');
 
     expect(screen.queryByRole('button', { name: /^Unread/ })).toBeNull();
   });
 
   it('restores the unread marks and says why when offline', async () => {
     const { app } = await renderWithAlerts([buildAlert()]);
-    await pressButton(/^Alerts/);
+    await pressControl(/^Alerts/);
     await app.setOnline(false);
 
-    await pressButton('Mark all read');
+    await pressControl('Mark all read');
 
     expect(screen.getByRole('button', { name: /^Unread/ })).toBeOnTheScreen();
     expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
@@ -180,9 +176,9 @@ describe('the Alerts screen', () => {
   it('marks a pressed alert as read and opens its issue', async () => {
     const alert = buildAlert();
     const { app } = await renderWithAlerts([alert]);
-    await pressButton(/^Alerts/);
+    await pressControl(/^Alerts/);
 
-    await pressButton(/Issue resolved/);
+    await pressControl(/Issue resolved/);
 
     expect(app.network.getRequests('POST /alerts/read')[0].body.alertIds).toEqual([alert.id]);
     expect(app.network.getRequests('GET /issues/issue-1')).not.toEqual([]);
@@ -192,9 +188,9 @@ describe('the Alerts screen', () => {
     const alert = buildAlert({ type: 'deletion_requested', targetType: 'deletion_request' });
     const { app } = await renderWithAlerts([alert], { user: buildAdmin() });
     await userEvent.press(screen.getByRole('tab', { name: 'Issues' }));
-    await pressButton(/^Alerts/);
+    await pressControl(/^Alerts/);
 
-    await pressButton(/Data deletion requested/);
+    await pressControl(/Data deletion requested/);
 
     expect(app.network.getRequests('GET /admin/deletion-requests')).not.toEqual([]);
   });
@@ -204,9 +200,9 @@ describe('the Alerts screen', () => {
     ["an earlier day's checklist", buildOverdueAlert('2027-01-10'), /is now closed/],
   ])('explains %s', async (_name, alert, expectedMessage) => {
     await renderWithAlerts([alert]);
-    await pressButton(/^Alerts/);
+    await pressControl(/^Alerts/);
 
-    await pressButton(/^Unread/);
+    await pressControl(/^Unread/);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });

@@ -1,2 +1,3 @@
-export { removeDraft, saveDraft, selectDraft, type Draft } from './draftsSlice';
+export { removeDraft, saveDraft, selectDraft } from './draftsSlice';
 export { useDraft, useDraftForm } from './useDraft';
+export { useDraftGuard } from './useDraftGuard';

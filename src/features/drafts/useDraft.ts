@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useForm, type DefaultValues, type FieldValues, type UseFormProps } from 'react-hook-form';
+import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 
 import { createClientId } from '@/api';
 import { useAppStore } from '@/store/hooks';
@@ -27,14 +27,9 @@ export function useDraft<Values extends object>(key: string) {
 }
 
 /** A react-hook-form form that starts from the draft under `key` and saves every edit to it. */
-export function useDraftForm<Values extends FieldValues>(
-  key: string,
-  defaultValues: Values,
-  options?: Omit<UseFormProps<Values>, 'defaultValues'>,
-) {
+export function useDraftForm<Values extends FieldValues>(key: string, defaultValues: Values) {
   const { clientId, restoredValues, save, clear } = useDraft<Values>(key);
   const form = useForm<Values>({
-    ...options,
     defaultValues: { ...defaultValues, ...restoredValues } as DefaultValues<Values>,
   });
   const { subscribe, getValues } = form;

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useWatch, type DefaultValues, type FieldValues } from 'react-hook-form';
 
-import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { useAppDispatch, type AppThunk } from '@/store';
 
 import { useDraftForm } from './useDraft';
+import { useDraftGuard } from './useDraftGuard';
 
 interface QueuedFormOptions<Values> {
   draftKey: string;
@@ -27,7 +27,7 @@ export function useQueuedForm<Values extends FieldValues>({
   const dispatch = useAppDispatch();
   const { form, clientId, clearDraft } = useDraftForm(draftKey, defaultValues as Values);
   const isDirty = useWatch({ control: form.control, compute: hasInput });
-  const { discardSheet, allowLeave } = useDiscardGuard(isDirty, clearDraft);
+  const { discardSheet, allowLeave } = useDraftGuard(isDirty, clearDraft);
   const isQueuedRef = useRef(false);
 
   function queueRecord(values: Values) {

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Group } from '@/components/ui/Group';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { formatUserName } from '@/i18n/formatUserName';
 
 interface AssigneeCardProps {
   issue: Issue;
@@ -14,8 +15,9 @@ interface AssigneeCardProps {
   onChange?: () => void;
 }
 
-export function AssigneeCard({ issue: { assigneeName }, isSaving, onChange }: AssigneeCardProps) {
+export function AssigneeCard({ issue, isSaving, onChange }: AssigneeCardProps) {
   const { t } = useTranslation(['issues', 'common']);
+  const assigneeName = issue.assigneeName && formatUserName(issue.assigneeName);
   if (!assigneeName && !onChange) return null;
 
   return (

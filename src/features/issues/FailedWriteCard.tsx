@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, type Issue } from '@/api';
+import { type Issue } from '@/api';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -11,21 +11,19 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { itemRetried, type OutboxItem } from '@/features/outbox';
 import { DiscardItemSheet } from '@/features/outbox/DiscardItemSheet';
+import { getFailureReason } from '@/features/outbox/getFailureReason';
 import { useAppDispatch } from '@/store';
 
 import { UpdateSheet } from './UpdateSheet';
 
 /** Shows why a new issue or an update failed, with the choice to retry, correct or discard it. */
 export function FailedWriteCard({ issue, item }: { issue: Issue; item: OutboxItem }) {
-  const { t } = useTranslation(['issues', 'common']);
+  const { t } = useTranslation(['issues', 'common', 'sync']);
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<'edit' | 'discard' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const isUpdate = item.kind === 'issue_update';
-  // The only record that a new issue refers to is its centre.
-  const isCentreLost = !isUpdate && item.lastError === 'not_found';
-  const reason = isCentreLost ? t('failed.centreLost') : getErrorMessage({ code: item.lastError });
 
   function editItem() {
     if (isUpdate) setOpenSheet('edit');
@@ -38,7 +36,7 @@ export function FailedWriteCard({ issue, item }: { issue: Issue; item: OutboxIte
         <IconTile icon="error-warning-line" tone="danger" />
         <Stack gap="none" fill>
           <Text variant="bodyStrong">{t(isUpdate ? 'failed.update' : 'failed.issue')}</Text>
-          <Text color="danger">{reason}</Text>
+          <Text color="danger">{getFailureReason(item)}</Text>
         </Stack>
       </Row>
       <Row gap="sm" wrap>
@@ -51,7 +49,7 @@ export function FailedWriteCard({ issue, item }: { issue: Issue; item: OutboxIte
         />
         <Button label={t('common:actions.edit')} variant="tonal" compact fill onPress={editItem} />
         <Button
-          label={t('common:actions.discard')}
+          label={t('sync:discard.action')}
           variant="danger"
           compact
           fill

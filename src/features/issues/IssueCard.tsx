@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Issue } from '@/api';
 import { AreaTile } from '@/components/ui/AreaTile';
 import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -12,9 +13,11 @@ import { RecordSyncLabel, useSyncState } from '@/features/outbox';
 import { PhotoThumbnail } from '@/features/photos';
 import { useCurrentUser } from '@/features/session';
 import { formatRelativeTime } from '@/i18n/format';
+import { formatUserName } from '@/i18n/formatUserName';
 import { useIsWindowNarrow } from '@/theme/useIsWindowNarrow';
 
-import { IssueStatusPill } from './IssueStatusPill';
+import { isQueued } from './statuses';
+import { useStatusPill } from './useStatusPill';
 
 export const IssueCard = memo(function IssueCard({
   issue,
@@ -27,16 +30,18 @@ export const IssueCard = memo(function IssueCard({
   const navigation = useNavigation();
   const user = useCurrentUser();
   const syncStatus = useSyncState(issue.id).status;
+  const statusPill = useStatusPill(issue);
   const isWindowNarrow = useIsWindowNarrow();
   const thumbnailSize = isWindowNarrow ? 56 : 72;
 
   // Staff have one centre, so they see the raiser instead.
-  const origin = user.role === 'staff' ? issue.raisedByName : issue.centreName;
+  const origin = user.role === 'staff' ? formatUserName(issue.raisedByName) : issue.centreName;
   const subtitle = `${t(`common:areas.${issue.area}`)} · ${origin}`;
   const assignment = issue.assigneeId === user.id ? t('list.assignedToYou') : null;
   const age = formatRelativeTime(issue.raisedAt, nowMs);
-  const syncText = syncStatus === 'synced' ? null : t(`common:syncStatus.${syncStatus}`);
-  const label = [issue.title, t(`statuses.${issue.status}`), subtitle, assignment, age, syncText]
+  const syncText =
+    syncStatus === 'synced' || isQueued(issue) ? null : t(`common:syncStatus.${syncStatus}`);
+  const label = [issue.title, statusPill.label, subtitle, assignment, age, syncText]
     .filter(Boolean)
     .join(', ');
 
@@ -65,7 +70,7 @@ export const IssueCard = memo(function IssueCard({
             )}
           </Stack>
           <Row gap="xs" justify="space-between" wrap>
-            <IssueStatusPill status={issue.status} />
+            <Pill {...statusPill} />
             {syncText ? (
               <RecordSyncLabel recordId={issue.id} />
             ) : (

@@ -6,6 +6,7 @@ import type { SheetAction } from '@/components/layout/ActionSheet';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
+import { Pill } from '@/components/ui/Pill';
 import { SyncBanner, useRefresh, type QueryResult } from '@/features/connection';
 import { selectDraft } from '@/features/drafts';
 import { useSyncState } from '@/features/outbox';
@@ -15,13 +16,13 @@ import { AssigneeCard } from './AssigneeCard';
 import { AssigneeSheet } from './AssigneeSheet';
 import { getResolutionDraftKey, getUpdateDraftKey } from './draftKeys';
 import { FailedWriteCard } from './FailedWriteCard';
-import { IssueStatusPill } from './IssueStatusPill';
 import { IssueSummary } from './IssueSummary';
 import { IssueTimeline } from './IssueTimeline';
 import { ResolveSheet } from './ResolveSheet';
 import { StatusActions } from './StatusActions';
 import { UpdateSheet } from './UpdateSheet';
 import { useIssueWrites } from './useIssueWrites';
+import { useStatusPill } from './useStatusPill';
 
 type SheetName = 'resolve' | 'assignee' | 'update';
 
@@ -35,6 +36,7 @@ export function IssueDetail({ issue, query }: { issue: Issue; query: QueryResult
   const { t } = useTranslation('issues');
   const writes = useIssueWrites(issue);
   const syncState = useSyncState(issue.id);
+  const statusPill = useStatusPill(issue);
   const store = useAppStore();
   const [openSheet, setOpenSheet] = useState(() => selectDraftSheet(store.getState(), issue.id));
   const closeSheet = () => setOpenSheet(null);
@@ -78,7 +80,7 @@ export function IssueDetail({ issue, query }: { issue: Issue; query: QueryResult
     <Screen
       title={t('detail.title')}
       leading="back"
-      action={<IssueStatusPill status={issue.status} />}
+      action={<Pill {...statusPill} />}
       banner={!failedItem && <SyncBanner query={query} />}
       footer={canManage ? statusActions : updateButton}
     >

@@ -5,6 +5,7 @@ import { getWriteErrorMessage } from '@/api';
 import { FormError } from '@/components/form/FormError';
 import { FormTextField } from '@/components/form/FormTextField';
 import { maxLengths } from '@/components/form/rules';
+import { useFormSubmit } from '@/components/form/useFormSubmit';
 import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
 import { removeDraft, selectDraft, useDraftForm } from '@/features/drafts';
@@ -75,15 +76,16 @@ function NoteForm({
   onClose,
 }: NoteFormProps) {
   const { form, clientId } = useDraftForm(draftKey, initialValues);
-  const { control, formState } = form;
+  const { control } = form;
   const { field: photo } = useController({ control, name: 'photo' });
   const [isPhotoBusy, setIsPhotoBusy] = useState(false);
 
-  async function submitNote(values: NoteValues) {
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (values) => {
     const error = await onSubmit(values, clientId);
-    if (error) form.setError('root', { message: getWriteErrorMessage(error) });
-    else onClose();
-  }
+    if (error) return getWriteErrorMessage(error);
+    onClose();
+    return null;
+  });
 
   return (
     <>
@@ -102,12 +104,12 @@ function NoteForm({
         onChange={photo.onChange}
         onBusyChange={setIsPhotoBusy}
       />
-      <FormError message={notice ?? formState.errors.root?.message} />
+      <FormError message={notice ?? errorMessage} />
       <Button
         label={labels.submit}
         disabled={isPhotoBusy}
-        loading={formState.isSubmitting}
-        onPress={() => void form.handleSubmit(submitNote)()}
+        loading={isSubmitting}
+        onPress={submit}
       />
     </>
   );

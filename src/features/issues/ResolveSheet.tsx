@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Issue } from '@/api';
 import { enqueueIssueUpdate } from '@/features/outbox';
 import { useCurrentUser } from '@/features/session';
+import { formatUserName } from '@/i18n/formatUserName';
 import { useAppDispatch } from '@/store';
 
 import { getResolutionDraftKey } from './draftKeys';
@@ -39,7 +40,11 @@ export function ResolveSheet({ issue, visible, onClose, onResolve }: ResolveShee
       visible={visible}
       onClose={onClose}
       title={t('resolve.title')}
-      subtitle={showsRaiser ? t('resolve.subtitle', { name: issue.raisedByName }) : undefined}
+      subtitle={
+        showsRaiser
+          ? t('resolve.subtitle', { name: formatUserName(issue.raisedByName) })
+          : undefined
+      }
       draftKey={getResolutionDraftKey(issue.id)}
       labels={{
         note: t('resolve.note'),

@@ -9,7 +9,8 @@ import { Stack } from '@/components/ui/Stack';
 import { SyncStatusLabel } from '@/components/ui/SyncStatusLabel';
 import { Text } from '@/components/ui/Text';
 import { useItemSyncState } from '@/features/outbox';
-import { formatDateTime, formatTime, getDate, getTodayAtOffset } from '@/i18n/format';
+import { formatShortDateTime } from '@/i18n/format';
+import { formatUserName } from '@/i18n/formatUserName';
 import { colors, spacing } from '@/theme';
 
 import { IssuePhoto } from './IssuePhoto';
@@ -24,7 +25,7 @@ function describeEvent(event: IssueEvent, t: TFunction<'issues'>): Appearance & 
       ? {
           icon: 'user-follow-line',
           tone: 'violet',
-          title: t('timeline.assigned', { name: event.assigneeName }),
+          title: t('timeline.assigned', { name: formatUserName(event.assigneeName) }),
         }
       : { icon: 'user-unfollow-line', tone: 'neutral', title: t('timeline.unassigned') };
   }
@@ -44,7 +45,6 @@ export function TimelineEvent({ event, issueTitle, nowMs, isLast }: TimelineEven
   const { t } = useTranslation('issues');
   const { status } = useItemSyncState(event.id);
   const { icon, tone, title } = describeEvent(event, t);
-  const isToday = getDate(event.at) === getTodayAtOffset(event.at, nowMs);
   // The note and photo of the first event are at the top of the screen.
   const hasOwnContent = event.type !== 'raised';
 
@@ -61,10 +61,13 @@ export function TimelineEvent({ event, issueTitle, nowMs, isLast }: TimelineEven
               {title}
             </Text>
             <Text variant="caption" color="muted">
-              {isToday ? formatTime(event.at) : formatDateTime(event.at, nowMs)}
+              {formatShortDateTime(event.at, nowMs)}
             </Text>
           </Row>
-          <SyncStatusLabel prefix={event.byUserName} status={status === 'synced' ? null : status} />
+          <SyncStatusLabel
+            prefix={formatUserName(event.byUserName)}
+            status={status === 'synced' ? null : status}
+          />
         </View>
         {hasOwnContent && event.note ? <Text selectable>{event.note}</Text> : null}
         {hasOwnContent && (

@@ -18,7 +18,7 @@ export type IssueFilter = {
   centreId?: string;
 };
 
-export const { useIssuePagesInfiniteQuery } = api.injectEndpoints({
+const issuesApi = api.injectEndpoints({
   endpoints: (build) => ({
     issuePages: build.infiniteQuery<IssueList, IssueFilter, string>({
       infiniteQueryOptions: cursorPagination,
@@ -28,13 +28,21 @@ export const { useIssuePagesInfiniteQuery } = api.injectEndpoints({
   }),
 });
 
+export const { useIssuePagesInfiniteQuery } = issuesApi;
+
+/** Keeps the first list of the staff's Issues tab current, without re-rendering the caller. */
+export function useMyIssuesSubscription(): void {
+  issuesApi.endpoints.issuePages.useInfiniteQuerySubscription({ status: 'open', scope: 'mine' });
+}
+
 export interface IssuePages {
   pages: IssueList[];
 }
 
-interface SavedList {
+export interface SavedList {
   originalArgs: IssueFilter;
   data: IssuePages;
+  startedTimeStamp: number;
   fulfilledTimeStamp: number;
 }
 

@@ -1,4 +1,4 @@
-import type { IssueStatus, IssueStatusCounts, IssueStatusFilter } from '@/api';
+import type { Issue, IssueStatus, IssueStatusCounts, IssueStatusFilter } from '@/api';
 import type { IconName } from '@/components/ui/glyphs';
 import type { Tone } from '@/theme';
 
@@ -48,3 +48,6 @@ export function getFilterCount(counts: IssueStatusCounts, filter: IssueStatusFil
     ? counts.raised + counts.acknowledged + counts.in_progress
     : counts[filter];
 }
+
+/** Reports whether the server has yet to accept `issue`. It numbers versions from 1. */
+export const isQueued = (issue: Issue) => issue.version === 0;

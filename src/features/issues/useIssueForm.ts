@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { Area } from '@/api';
@@ -35,16 +35,8 @@ export function useIssueForm(area: Area = 'washrooms', failedItem?: IssueItem) {
   );
   const draftKey = failedItem ? getCorrectionDraftKey(failedItem.id) : newIssueDraftKey;
   const { form, clientId, isRestored, clearDraft } = useDraftForm(draftKey, initialValues);
-  const { control, getValues } = form;
+  const { control } = form;
   const isDirty = useWatch({ control, compute: (values) => hasEdits(values, initialValues) });
-
-  // A draft of only an area would override the area that the next caller passes.
-  useEffect(
-    () => () => {
-      if (!hasEdits(getValues(), initialValues)) clearDraft();
-    },
-    [clearDraft, getValues, initialValues],
-  );
 
   function saveIssue(values: IssueValues) {
     dispatch(failedItem ? correctIssue(failedItem, values) : enqueueIssue(clientId, values));

@@ -1,7 +1,5 @@
-import { useMemo } from 'react';
-
 import { getPageItems, type Issue } from '@/api';
-import { getQueryData, type QueryResult } from '@/features/connection';
+import { getQueryData, usePaging, type QueryResult } from '@/features/connection';
 import { useRecordList } from '@/features/outbox';
 import { useCurrentUser } from '@/features/session';
 import { useAppSelector } from '@/store';
@@ -11,17 +9,27 @@ import {
   useIssuePagesInfiniteQuery,
   type IssueFilter,
   type IssuePages,
+  type SavedList,
 } from './issuePages';
-import { matchesStatusFilter } from './statuses';
-
-/** The server numbers versions from 1. */
-export const isQueued = (issue: Issue) => issue.version === 0;
+import { isQueued, matchesStatusFilter } from './statuses';
 
 function compareIssues(first: Issue, second: Issue): number {
   return (
     Number(isQueued(second)) - Number(isQueued(first)) ||
     Date.parse(second.raisedAt) - Date.parse(first.raisedAt)
   );
+}
+
+/** Returns the counts of `list`, plus the issues raised on this phone since it was requested. */
+function useStatusCounts(list: SavedList | undefined, isInScope: (issue: Issue) => boolean) {
+  const listedIssues = getPageItems(list?.data);
+  const records = useRecordList('issue', listedIssues, { ...list, status: 'fulfilled' });
+  const listedIds = new Set(listedIssues.map(({ id }) => id));
+  const newIssueCount = records.filter(
+    (issue) => issue.version <= 1 && !listedIds.has(issue.id) && isInScope(issue),
+  ).length;
+  const counts = list?.data.pages[0]?.statusCounts;
+  return counts && { ...counts, raised: counts.raised + newIssueCount };
 }
 
 /** Returns the issues that match `filter`, queued ones first, and the count of each status. */
@@ -46,33 +54,14 @@ export function useIssueList(filter: IssueFilter) {
           fulfilledTimeStamp: openList.fulfilledTimeStamp,
         }
       : pagesQuery;
-  const data = getQueryData(query);
-  const fetchedIssues = getPageItems(data);
-  const records = useRecordList('issue', fetchedIssues, query);
+  const records = useRecordList('issue', getPageItems(getQueryData(query)), query);
+  const isInScope = (issue: Issue) =>
+    (!centreId || issue.centreId === centreId) &&
+    (scope === 'all' || issue.raisedBy === userId || issue.assigneeId === userId);
+  const issues = records
+    .filter((issue) => isInScope(issue) && matchesStatusFilter(issue.status, status))
+    .sort(compareIssues);
+  const counts = useStatusCounts(siblingLists[0], isInScope);
 
-  const { issues, uncountedCount } = useMemo(() => {
-    const fetchedIds = new Set(fetchedIssues.map(({ id }) => id));
-    const issuesInScope = records.filter(
-      (issue) =>
-        (!centreId || issue.centreId === centreId) &&
-        (scope === 'all' || issue.raisedBy === userId || issue.assigneeId === userId),
-    );
-    return {
-      issues: issuesInScope
-        .filter((issue) => matchesStatusFilter(issue.status, status))
-        .sort(compareIssues),
-      // Issues raised on this phone since the list was fetched.
-      uncountedCount: issuesInScope.filter(({ id, version }) => version <= 1 && !fetchedIds.has(id))
-        .length,
-    };
-  }, [centreId, fetchedIssues, records, scope, status, userId]);
-
-  const serverCounts = (data ?? siblingLists[0]?.data)?.pages[0]?.statusCounts;
-  const counts = serverCounts && { ...serverCounts, raised: serverCounts.raised + uncountedCount };
-
-  function loadMore() {
-    if (pagesQuery.hasNextPage && !pagesQuery.isFetching) void pagesQuery.fetchNextPage();
-  }
-
-  return { query, issues, counts, loadMore, isLoadingMore: pagesQuery.isFetchingNextPage };
+  return { query, issues, counts, pagingProps: usePaging(pagesQuery) };
 }

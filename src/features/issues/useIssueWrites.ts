@@ -1,9 +1,7 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   api,
-  createClientId,
   getErrorCode,
   getWriteErrorMessage,
   useAssignIssueMutation,
@@ -11,6 +9,7 @@ import {
   type Issue,
   type IssueStatus,
 } from '@/api';
+import { useClientId } from '@/api/useClientId';
 import { showToast } from '@/components/ui/showToast';
 import { uploadPhoto } from '@/features/outbox';
 import { useAppDispatch } from '@/store';
@@ -24,15 +23,12 @@ export function useIssueWrites(issue: Issue) {
   const dispatch = useAppDispatch();
   const [transitionIssue, transitionState] = useTransitionIssueMutation();
   const [assignIssue, assignState] = useAssignIssueMutation();
-  const lastWriteRef = useRef({ key: '', clientId: '' });
+  const getClientId = useClientId();
   const { id, status: fromStatus } = issue;
 
   /** Repeating a write on the same version of the issue reuses its `clientId`. */
   function addClientId<Fields extends object>(fields: Fields) {
-    const key = JSON.stringify([issue.version, fields]);
-    if (lastWriteRef.current.key !== key)
-      lastWriteRef.current = { key, clientId: createClientId() };
-    return { ...fields, clientId: lastWriteRef.current.clientId };
+    return { ...fields, clientId: getClientId([issue.version, fields]) };
   }
 
   function showReply(reply: Issue) {

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { FormTextField } from '@/components/form/FormTextField';
 import { useDraftForm } from '@/features/drafts';
-import { advanceTime } from '@/test';
+import { pressControl } from '@/test/formActions';
 import { renderScreen } from '@/test/renderScreen';
 
 import { PhotoField } from './PhotoField';
@@ -35,25 +35,20 @@ async function openForm() {
   return app;
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 it('shows the photo that was taken, and removes it', async () => {
   await openForm();
 
-  await pressButton('Take photo');
+  await pressControl('Take photo');
   expect(screen.getByLabelText('Attached photo')).toBeOnTheScreen();
 
-  await pressButton('Remove photo');
+  await pressControl('Remove photo');
   expect(screen.queryByLabelText('Attached photo')).not.toBeOnTheScreen();
 });
 
 it('opens the library without asking for the camera', async () => {
   const { photoPicker } = (await openForm()).services;
 
-  await pressButton('Choose from library');
+  await pressControl('Choose from library');
 
   expect(photoPicker.pick).toHaveBeenCalledWith('library');
   expect(photoPicker.requestCameraPermission).not.toHaveBeenCalled();
@@ -72,7 +67,7 @@ it.each([
     });
     app.services.photoPicker.getPendingUri.mockResolvedValue(pendingUri);
     fireEvent.changeText(screen.getByLabelText('Title'), 'Leak');
-    await pressButton('Take photo');
+    await pressControl('Take photo');
 
     await app.start();
 

@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RecordSyncLabel } from '@/features/outbox';
-import { formatDateTime, formatTime, getDate, getTodayAtOffset } from '@/i18n/format';
+import { formatShortDateTime } from '@/i18n/format';
 
 import { categoryAppearances } from './categories';
 
@@ -32,9 +32,7 @@ export function ServiceRequestSummary({
   const { t } = useTranslation('serviceRequests');
   const { id, category, description, status, requester, centreName, createdAt, doneAt } = request;
   const isOpen = status === 'open';
-  const timestamp = doneAt ?? createdAt;
-  const isToday = getDate(timestamp) === getTodayAtOffset(timestamp, nowMs);
-  const time = isToday ? formatTime(timestamp) : formatDateTime(timestamp, nowMs);
+  const time = formatShortDateTime(doneAt ?? createdAt, nowMs);
   const action = t(isOpen ? 'markDone' : 'reopen');
 
   return (

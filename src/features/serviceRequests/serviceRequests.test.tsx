@@ -1,10 +1,11 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { AddServiceRequestScreen } from '@/screens/common/AddServiceRequestScreen';
 import { ServiceRequestsScreen } from '@/screens/common/ServiceRequestsScreen';
 import { advanceTime, buildPage, buildServiceRequest, renderScreen } from '@/test';
 import { createFakeRecords } from '@/test/fakeRecords';
+import { pressControl } from '@/test/formActions';
 import { renderApp } from '@/test/renderApp';
 
 const openRequest = buildServiceRequest({ description: 'Tea for eight' });
@@ -23,11 +24,6 @@ async function renderRequests(listHandler, options = {}) {
     ...options,
   });
   return Object.assign(app, { records: createFakeRecords(app.network) });
-}
-
-async function pressControl(name, role = 'button') {
-  await userEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 async function chooseCategory(category) {
@@ -131,4 +127,16 @@ it('keeps the open count on the tab current', async () => {
   await advanceTime(1500);
 
   expect(screen.getByRole('tab', { name: 'Requests, 1 open' })).toBeOnTheScreen();
+});
+
+it('forgets the category of a form that was closed without text', async () => {
+  await renderRequests(noRequests);
+  await pressControl('Add request');
+  await chooseCategory('cleaning');
+  await pressControl('Close');
+
+  await pressControl('Add request');
+  await pressControl('Save request');
+
+  expect(screen.getByText('Choose a category.')).toBeOnTheScreen();
 });

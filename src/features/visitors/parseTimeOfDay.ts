@@ -1,11 +1,10 @@
-const devanagariZero = '०'.charCodeAt(0);
+import { normaliseDigits } from '@/i18n/normaliseDigits';
+
 const timePattern = /^(\d{1,2}?)(?:[:.,\s-]?(\d{2}))?\s*(?:([ap])\.?m?\.?)?$/i;
 
 /** Reads "17:30", "1730", "17.30", "9" or "5:30 pm". Returns HH:MM, or null for anything else. */
 export function parseTimeOfDay(text: string): string | null {
-  const asciiText = text
-    .trim()
-    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - devanagariZero));
+  const asciiText = normaliseDigits(text.trim());
   const [, hourText, minuteText = '00', period] = timePattern.exec(asciiText) ?? [];
   if (!hourText || Number(minuteText) > 59) return null;
 

@@ -14,7 +14,7 @@ import { getTodayAtOffset } from '@/i18n/format';
 
 type VisitorFilter = Pick<ListVisitorsApiArg, 'centreId' | 'date'>;
 
-const { useVisitorPagesInfiniteQuery } = api.injectEndpoints({
+const { useVisitorPagesInfiniteQuery, endpoints } = api.injectEndpoints({
   endpoints: (build) => ({
     visitorPages: build.infiniteQuery<VisitorList, VisitorFilter, string>({
       infiniteQueryOptions: cursorPagination,
@@ -23,6 +23,11 @@ const { useVisitorPagesInfiniteQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+/** Keeps today's visitors current, without re-rendering the caller. */
+export function useVisitorsSubscription(): void {
+  endpoints.visitorPages.useInfiniteQuerySubscription({});
+}
 
 const isOnSite = (visitor: Visitor) => visitor.timeOut === null;
 

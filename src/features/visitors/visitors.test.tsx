@@ -12,6 +12,7 @@ import {
   replyLost,
 } from '@/test';
 import { createFakeRecords } from '@/test/fakeRecords';
+import { pressControl } from '@/test/formActions';
 
 const buildEarlierVisitor = () =>
   buildVisitor({ name: 'Tom Baker', date: '2027-01-10', timeIn: '2027-01-10T16:00:00+05:30' });
@@ -25,17 +26,12 @@ async function renderVisitors(visitors = [], options = {}) {
   return Object.assign(app, { records: createFakeRecords(app.network) });
 }
 
-async function pressButton(name) {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function addVisitor(name) {
-  await pressButton('Add visitor');
+  await pressControl('Add visitor');
   typeText('Name', name);
-  await pressButton('Check in');
+  await pressControl('Check in');
 }
 
 it('shows the empty state', async () => {
@@ -79,7 +75,7 @@ it('sends three visitors once each after a lost reply and an expired token', asy
 
 it('opens the form with the name focused, and submits once from the keyboard', async () => {
   const app = await renderVisitors();
-  await pressButton('Add visitor');
+  await pressControl('Add visitor');
   expect(screen.getByLabelText('Name')).toHaveProp('autoFocus', true);
   typeText('Name', 'Sara');
 
@@ -92,10 +88,10 @@ it('opens the form with the name focused, and submits once from the keyboard', a
 
 it('shows each error beside its field and keeps the text', async () => {
   await renderVisitors();
-  await pressButton('Add visitor');
+  await pressControl('Add visitor');
   typeText('Company', 'a'.repeat(81));
 
-  await pressButton('Check in');
+  await pressControl('Check in');
 
   expect(screen.getByText("Enter the visitor's name.")).toBeOnTheScreen();
   expect(screen.getByLabelText('Company')).toHaveProp(
@@ -107,15 +103,15 @@ it('shows each error beside its field and keeps the text', async () => {
 
 it('restores a draft after a restart, and asks before discarding it', async () => {
   const app = await renderVisitors();
-  await pressButton('Add visitor');
+  await pressControl('Add visitor');
   typeText('Name', 'Sara');
 
   await app.restart();
-  await pressButton('Add visitor');
+  await pressControl('Add visitor');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sara');
-  await pressButton('Close');
-  await pressButton('Discard');
-  await pressButton('Add visitor');
+  await pressControl('Close');
+  await pressControl('Discard');
+  await pressControl('Add visitor');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
 });
@@ -124,7 +120,7 @@ it('checks out in one tap, and moves the card only after a moment', async () => 
   const app = await renderVisitors([buildVisitor()]);
   await app.setOnline(false);
 
-  await pressButton('Check out Daniel Okafor');
+  await pressControl('Check out Daniel Okafor');
   expect(screen.getByText('09:00 to 11:24')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Check out Daniel Okafor' })).toBeDisabled();
 
@@ -135,20 +131,20 @@ it('checks out in one tap, and moves the card only after a moment', async () => 
 it('asks when a visitor from an earlier day left', async () => {
   const app = await renderVisitors([buildEarlierVisitor()]);
   expect(screen.getByText('Not checked out from an earlier day.')).toBeOnTheScreen();
-  await pressButton('Check out Tom Baker');
+  await pressControl('Check out Tom Baker');
 
   typeText('Time', '5:30 pm');
-  await pressButton('Check out');
+  await pressControl('Check out');
 
   expect(app.records.appliedWrites).toMatchObject([{ timeOut: '2027-01-10T17:30:00.000+05:30' }]);
 });
 
 it('rejects a time out before the time in', async () => {
   const app = await renderVisitors([buildEarlierVisitor()]);
-  await pressButton('Check out Tom Baker');
+  await pressControl('Check out Tom Baker');
 
   typeText('Time', '5:30');
-  await pressButton('Check out');
+  await pressControl('Check out');
 
   expect(screen.getByText('Enter 16:00 or later, on the 24-hour clock.')).toBeOnTheScreen();
   expect(app.records.appliedWrites).toEqual([]);
@@ -167,12 +163,21 @@ it("drops yesterday's checked-out visitors at the centre's midnight", async () =
 it('lets a manager choose the centre and an earlier date', async () => {
   const app = await renderVisitors([], { user: buildManager() });
 
-  await pressButton('Centre, All centres');
+  await pressControl('Centre, All centres');
   await userEvent.press(screen.getByRole('radio', { name: 'Lakeside Tower' }));
-  await pressButton('Date, Today');
-  await pressButton('Friday 8 January 2027');
+  await pressControl('Date, Today');
+  await pressControl('Friday 8 January 2027');
 
   const { query } = app.network.getRequests('GET /visitors').at(-1);
   expect(query).toEqual({ centreId: 'centre-2', date: '2027-01-08' });
   expect(screen.getByText('No visitors logged that day.')).toBeOnTheScreen();
+});
+
+it('says that the list is incomplete when only a queued visitor is known', async () => {
+  await renderVisitors([], { routes: { 'GET /visitors': replyLost } });
+
+  await addVisitor('Sara Lindqvist');
+
+  expect(screen.getByText('Sara Lindqvist')).toBeOnTheScreen();
+  expect(screen.getByText(/^The rest of this list/)).toBeOnTheScreen();
 });

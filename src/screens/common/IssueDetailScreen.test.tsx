@@ -1,12 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { advanceTime, buildIssue, buildManager, replyError, replyNever } from '@/test';
+import { pressControl } from '@/test/formActions';
 import {
   enterText,
   getButton,
   getField,
   openIssuesTab,
-  press,
   queryButton,
   renderIssuesTab,
 } from '@/test/issueHelpers';
@@ -17,7 +17,7 @@ const transitionRoute = 'POST /issues/:id/transitions';
 async function openIssue(fields = {}, options = {}) {
   const issues = [buildIssue({ id: issueId, title: 'Leak', ...fields })];
   const app = await renderIssuesTab({ issues, ...options });
-  await press(/^Leak/);
+  await pressControl(/^Leak/);
   return app;
 }
 
@@ -43,12 +43,12 @@ describe('status changes', () => {
   it('offers a manager the next step after each change', async () => {
     await openAsManager();
 
-    await press('Acknowledge');
-    await press('Start');
-    await press('Resolve');
+    await pressControl('Acknowledge');
+    await pressControl('Start');
+    await pressControl('Resolve');
     enterText('What was done?', 'New washer');
-    await press('Mark as resolved');
-    await press('Reopen');
+    await pressControl('Mark as resolved');
+    await pressControl('Reopen');
 
     expect(getTimeline().getByText('Reopened')).toBeVisible();
     expect(getTimeline().getByText('New washer')).toBeVisible();
@@ -60,7 +60,7 @@ describe('status changes', () => {
     app.network.on('GET /issues', replyNever);
     app.network.on('GET /issues/:id', replyNever);
 
-    await press('Acknowledge');
+    await pressControl('Acknowledge');
 
     expect(getButton('Start')).toBeVisible();
   });
@@ -69,7 +69,7 @@ describe('status changes', () => {
     const app = await openAsManager();
     app.issues.setStatus(issueId, 'resolved', 'Fixed by the landlord');
 
-    await press('Acknowledge');
+    await pressControl('Acknowledge');
 
     expect(
       screen.getByText("Someone else has just changed this issue's status."),
@@ -81,7 +81,7 @@ describe('status changes', () => {
     const app = await openAsManager();
     await app.setOnline(false);
 
-    await press('Acknowledge');
+    await pressControl('Acknowledge');
 
     expect(screen.getByText(/This needs a connection/)).toBeOnTheScreen();
   });
@@ -90,8 +90,8 @@ describe('status changes', () => {
 describe('resolving', () => {
   async function fillResolution(note) {
     const app = await openAsManager();
-    await press('More actions');
-    await press(/^Resolve,/);
+    await pressControl('More actions');
+    await pressControl(/^Resolve,/);
     enterText('What was done?', note);
     return app;
   }
@@ -99,7 +99,7 @@ describe('resolving', () => {
   it('is blocked without a note', async () => {
     const app = await fillResolution('  ');
 
-    await press('Mark as resolved');
+    await pressControl('Mark as resolved');
 
     expect(screen.getByText('Add a note about what was done.')).toBeVisible();
     expect(app.network.getRequests(transitionRoute)).toEqual([]);
@@ -107,9 +107,9 @@ describe('resolving', () => {
 
   it('sends the uploaded photo of the fix', async () => {
     const app = await fillResolution('New washer');
-    await press('Add a photo of the fix');
+    await pressControl('Add a photo of the fix');
 
-    await press('Mark as resolved');
+    await pressControl('Mark as resolved');
 
     const [upload] = app.network.getRequests('POST /media');
     expect(app.network.getRequests(transitionRoute)[0].body.photoKey).toBe(upload.body.clientId);
@@ -131,9 +131,9 @@ describe('resolving', () => {
     const app = await fillResolution('New washer');
     app.network.once(transitionRoute, replyError(503, 'unavailable'));
 
-    await press('Mark as resolved');
+    await pressControl('Mark as resolved');
     expect(screen.getByText(/The server is busy/)).toBeVisible();
-    await press('Mark as resolved');
+    await pressControl('Mark as resolved');
 
     expect(within(screen.getByTestId('resolution')).getByText('New washer')).toBeVisible();
   });
@@ -142,8 +142,8 @@ describe('resolving', () => {
     const app = await fillResolution('New washer');
     app.issues.setStatus(issueId, 'acknowledged');
 
-    await press('Mark as resolved');
-    await press('Mark as resolved');
+    await pressControl('Mark as resolved');
+    await pressControl('Mark as resolved');
 
     expect(app.issues.getAll()[0].resolutionNote).toBe('New washer');
   });
@@ -152,8 +152,8 @@ describe('resolving', () => {
     const app = await fillResolution('New washer');
     app.issues.setStatus(issueId, 'resolved', 'Fixed by the landlord');
 
-    await press('Mark as resolved');
-    await press('Post as an update');
+    await pressControl('Mark as resolved');
+    await pressControl('Post as an update');
 
     expect(app.issues.getAll()[0].events.at(-1)).toMatchObject({
       type: 'update',
@@ -166,7 +166,7 @@ describe('resolving', () => {
 
     await app.restart();
     await openIssuesTab();
-    await press(/^Leak/);
+    await pressControl(/^Leak/);
 
     expect(getField('What was done?')).toHaveDisplayValue('New washer');
   });
@@ -176,8 +176,8 @@ describe('assigning', () => {
   it('assigns a member of the centre', async () => {
     await openAsManager();
 
-    await press('Assign');
-    await press(/Ravi Menon/, 'radio');
+    await pressControl('Assign');
+    await pressControl(/Ravi Menon/, 'radio');
 
     expect(getTimeline().getByText('Assigned to Ravi Menon')).toBeVisible();
   });
@@ -185,8 +185,8 @@ describe('assigning', () => {
   it('removes the assignee', async () => {
     await openAsManager({ assigneeId: 'user-2', assigneeName: 'Ravi Menon' });
 
-    await press('Change assignee');
-    await press('Nobody', 'radio');
+    await pressControl('Change assignee');
+    await pressControl('Nobody', 'radio');
 
     expect(screen.getByText('Not assigned yet')).toBeVisible();
   });
@@ -194,9 +194,9 @@ describe('assigning', () => {
 
 describe('updates', () => {
   async function postUpdate(note) {
-    await press('Add update');
+    await pressControl('Add update');
     enterText('What is new?', note);
-    await press('Post update');
+    await pressControl('Post update');
   }
 
   it('shows queued updates in the timeline, and each once after the sync', async () => {
@@ -217,10 +217,10 @@ describe('updates', () => {
     app.network.once('POST /issues/:id/updates', replyError(422, 'invalid_input'));
     await postUpdate('Plumber called');
 
-    await press('Edit');
+    await pressControl('Edit');
     expect(getField('What is new?')).toHaveDisplayValue('Plumber called');
     enterText('What is new?', 'Plumber booked');
-    await press('Post update');
+    await pressControl('Post update');
 
     expect(getTimeline().getByText(/^Plumber/)).toHaveTextContent('Plumber booked');
     expect(queryButton('Edit')).toBeNull();
@@ -234,7 +234,7 @@ describe('loading', () => {
     await app.restart();
     await openIssuesTab();
 
-    await press(/^Leak/);
+    await pressControl(/^Leak/);
 
     expect(screen.getByText('Left basin')).toBeVisible();
     expect(screen.getByText(/rest of the timeline isn't saved/)).toBeVisible();

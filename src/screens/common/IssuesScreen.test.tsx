@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { api, createClientId } from '@/api';
+import { enqueueIssueUpdate } from '@/features/outbox';
 import { advanceTime, buildIssue, buildManager, buildPage, replyError } from '@/test';
-import { getButton, press, queryButton, renderIssuesTab } from '@/test/issueHelpers';
+import { pressControl } from '@/test/formActions';
+import { getButton, queryButton, renderIssuesTab, submitIssue } from '@/test/issueHelpers';
 
 const issues = [
   buildIssue({ title: 'Leak' }),
@@ -26,7 +29,7 @@ it('shows staff the open issues that they raised or were assigned', async () => 
 it("shows staff their colleagues' issues under All at this centre", async () => {
   await renderIssuesTab({ issues });
 
-  await press('All at this centre', 'radio');
+  await pressControl('All at this centre', 'radio');
 
   expect(getListedTitles()).toEqual(['Blind', 'Kettle', 'Leak']);
 });
@@ -34,7 +37,7 @@ it("shows staff their colleagues' issues under All at this centre", async () => 
 it('filters the board by status', async () => {
   await renderIssuesTab({ issues, user: buildManager() });
 
-  await press('Resolved 1', 'radio');
+  await pressControl('Resolved 1', 'radio');
 
   expect(getListedTitles()).toEqual(['Lamp']);
   expect(screen.getByText('3 open across 2 centres')).toBeVisible();
@@ -44,8 +47,8 @@ it('filters the board and its counts by centre', async () => {
   const doorIssue = buildIssue({ title: 'Door', centreId: 'centre-2' });
   await renderIssuesTab({ issues: [...issues, doorIssue], user: buildManager() });
 
-  await press('Centre, All centres');
-  await press('Lakeside Tower', 'radio');
+  await pressControl('Centre, All centres');
+  await pressControl('Lakeside Tower', 'radio');
 
   expect(getListedTitles()).toEqual(['Door']);
   expect(screen.getByText('1 open at Lakeside Tower')).toBeVisible();
@@ -55,7 +58,7 @@ it('filters the saved open issues by status while offline', async () => {
   const app = await renderIssuesTab({ issues, user: buildManager() });
   await app.setOnline(false);
 
-  await press('Raised 2', 'radio');
+  await pressControl('Raised 2', 'radio');
 
   expect(getListedTitles()).toEqual(['Kettle', 'Leak']);
 });
@@ -64,7 +67,7 @@ it('does not report an empty list for resolved issues that are not saved', async
   const app = await renderIssuesTab({ issues, user: buildManager() });
   await app.setOnline(false);
 
-  await press('Resolved 1', 'radio');
+  await pressControl('Resolved 1', 'radio');
 
   expect(screen.getByText("Can't reach the server")).toBeVisible();
 });
@@ -77,10 +80,10 @@ it('tells an empty filter from an empty board', async () => {
 
 it('recovers from a failed load with Retry', async () => {
   const prepare = ({ network }) => network.once('GET /issues', replyError(500, 'internal_error'));
-  await renderIssuesTab({ issues, prepare });
+  await renderIssuesTab({ issues, prepare, user: buildManager() });
   expect(queryButton(/^Leak/)).toBeNull();
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(getButton(/^Leak/)).toBeVisible();
 });
@@ -97,4 +100,58 @@ it('loads the next page at the end of the list', async () => {
   await advanceTime();
 
   expect(getListedTitles()).toEqual(['Kettle', 'Leak']);
+});
+
+it('loads the next page when the end is reached during a refresh', async () => {
+  const statusCounts = { raised: 2, acknowledged: 0, in_progress: 0, resolved: 0 };
+  const firstPage = buildPage([issues[0]], { statusCounts, nextCursor: 'page-2' });
+  const getPage = ({ query }) =>
+    query.cursor === 'page-2' ? buildPage([issues[2]], { statusCounts }) : firstPage;
+  const app = await renderIssuesTab({ user: buildManager(), routes: { 'GET /issues': getPage } });
+  app.network.once(
+    'GET /issues',
+    () => new Promise((resolve) => setTimeout(resolve, 500, firstPage)),
+  );
+  await app.dispatch(api.util.invalidateTags(['issues']));
+
+  fireEvent(screen.getByTestId('issue-list'), 'endReached');
+  await advanceTime(1000);
+  await advanceTime();
+
+  expect(getListedTitles()).toEqual(['Kettle', 'Leak']);
+});
+
+describe('an issue that was raised on this phone', () => {
+  it('is counted while it is queued', async () => {
+    const app = await renderIssuesTab();
+    await app.setOnline(false);
+
+    await submitIssue({ title: 'Leak' });
+
+    expect(screen.getByRole('radio', { name: 'Open 1' })).toBeVisible();
+  });
+
+  it('is counted once under a filter that is not saved', async () => {
+    const app = await renderIssuesTab();
+    await submitIssue({ title: 'Leak' });
+    await app.setOnline(false);
+
+    await pressControl('Resolved 0', 'radio');
+
+    expect(screen.getByRole('radio', { name: 'Open 1' })).toBeVisible();
+  });
+
+  it('does not return to the open list with a queued update once it is resolved', async () => {
+    const app = await renderIssuesTab();
+    await submitIssue({ title: 'Leak' });
+    await advanceTime(60_000);
+    const [issue] = app.issues.getAll();
+    app.issues.setStatus(issue.id, 'resolved', 'Fixed');
+    await app.dispatch(api.util.invalidateTags(['issues']));
+    await app.setOnline(false);
+
+    await app.dispatch(enqueueIssueUpdate(createClientId(), issue, { note: 'Thanks' }));
+
+    expect(getListedTitles()).toEqual([]);
+  });
 });

@@ -7,7 +7,14 @@ import { FloatingButton } from '@/components/ui/FloatingButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { AlertsBell } from '@/features/alerts/AlertsBell';
 import { CentreFilter, useCentreFilter } from '@/features/centres';
-import { getQueryData, QueryFallback, SyncBanner, useNow, useRefresh } from '@/features/connection';
+import {
+  getQueryData,
+  PartialListFooter,
+  QueryFallback,
+  SyncBanner,
+  useNow,
+  useRefresh,
+} from '@/features/connection';
 import { DraftBanner } from '@/features/issues/DraftBanner';
 import { IssueCard } from '@/features/issues/IssueCard';
 import { IssueListEmptyState } from '@/features/issues/IssueListEmptyState';
@@ -25,7 +32,7 @@ export function IssuesScreen({ navigation, route }: TabScreenProps<'Issues'>) {
   const nowMs = useNow();
   const status = route.params?.status ?? 'open';
   const scope = isStaff ? (route.params?.scope ?? 'mine') : 'all';
-  const { query, issues, counts, loadMore, isLoadingMore } = useIssueList({
+  const { query, issues, counts, pagingProps } = useIssueList({
     status,
     scope,
     centreId,
@@ -87,14 +94,13 @@ export function IssuesScreen({ navigation, route }: TabScreenProps<'Issues'>) {
         keyExtractor={(issue) => issue.id}
         renderItem={({ item }) => <IssueCard issue={item} nowMs={nowMs} />}
         header={filters}
-        footer={hasOnlyLocalIssues && <QueryFallback query={query} />}
+        footer={hasOnlyLocalIssues && <PartialListFooter query={query} />}
         empty={
           <QueryFallback query={query}>
             <IssueListEmptyState status={status} counts={counts} />
           </QueryFallback>
         }
-        onEndReached={loadMore}
-        isLoadingMore={isLoadingMore}
+        {...pagingProps}
         {...useRefresh(query)}
       />
     </Screen>

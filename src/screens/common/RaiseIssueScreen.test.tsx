@@ -2,13 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { uploadTimeoutMs } from '@/features/outbox/uploadPhoto';
 import { advanceTime, buildManager, replyError, replyNever } from '@/test';
+import { pressControl } from '@/test/formActions';
 import {
   enterText,
   fillIssueForm,
   getButton,
   getField,
   openIssuesTab,
-  press,
   queryButton,
   renderIssuesTab,
   submitIssue,
@@ -37,8 +37,8 @@ describe('submitting', () => {
 
   it('leads to the open issues of My issues, whichever filters were set', async () => {
     await renderIssuesTab();
-    await press('All at this centre', 'radio');
-    await press(/Resolved/, 'radio');
+    await pressControl('All at this centre', 'radio');
+    await pressControl(/Resolved/, 'radio');
 
     await submitIssue(leak);
 
@@ -51,7 +51,7 @@ describe('submitting', () => {
     await app.setOnline(false);
 
     await submitIssue(leak);
-    expect(getButton(/^Leak, .*Pending sync/)).toBeVisible();
+    expect(getButton(/^Leak, Pending sync/)).toBeVisible();
     expect(screen.getByRole('radio', { name: 'Open 1' })).toBeVisible();
 
     await app.setOnline(true);
@@ -64,9 +64,9 @@ describe('submitting', () => {
     await submitIssue(leak);
     expect(app.issues.getAll()).toEqual([]);
 
-    await press(/^Centre/);
-    await press('Lakeside Tower', 'radio');
-    await press('Submit issue');
+    await pressControl(/^Centre/);
+    await pressControl('Lakeside Tower', 'radio');
+    await pressControl('Submit issue');
 
     expect(app.issues.getAll()).toEqual([expect.objectContaining({ centreId: 'centre-2' })]);
   });
@@ -94,7 +94,7 @@ describe('drafts', () => {
 
     await app.restart();
     await openIssuesTab();
-    await press('You have an issue to finish writing.');
+    await pressControl('You have an issue to finish writing.');
 
     expect(getField('Title')).toHaveDisplayValue('Leak');
     expect(getField('Note')).toHaveDisplayValue('Under the left basin');
@@ -125,9 +125,9 @@ describe('drafts', () => {
     await renderIssuesTab();
     await fillIssueForm(leak);
 
-    await press('Close');
-    await press('Discard');
-    await press('Raise issue');
+    await pressControl('Close');
+    await pressControl('Discard');
+    await pressControl('Raise issue');
 
     expect(getField('Title')).toHaveDisplayValue('');
   });
@@ -150,7 +150,7 @@ describe('an issue that the server refuses', () => {
     const app = await renderIssuesTab();
     app.network.once('POST /issues', replyError(422, 'invalid_input'));
     await submitIssue(leak);
-    await press(/^Leak, .*Not sent/);
+    await pressControl(/^Leak, .*Not sent/);
     return app;
   }
 
@@ -177,10 +177,30 @@ describe('an issue that the server refuses', () => {
     expect(screen.getByTestId('photo-full')).toBeOnTheScreen();
   });
 
+  it('is not called raised in the header', async () => {
+    await openRefusedIssue();
+
+    expect(screen.getAllByText('Not sent')).toHaveLength(2);
+    expect(screen.getAllByText('Raised')).toHaveLength(1);
+  });
+
+  it('can be corrected from the Sync screen', async () => {
+    const app = await renderIssuesTab();
+    app.network.once('POST /issues', replyError(422, 'invalid_input'));
+    await submitIssue(leak);
+    await pressControl('1 change needs your attention.');
+
+    await pressControl('Edit: Leak');
+    enterText('Title', 'Burst pipe');
+    await pressControl('Submit issue');
+
+    expect(app.issues.getAll()).toMatchObject([{ title: 'Burst pipe' }]);
+  });
+
   it('can be retried', async () => {
     const app = await openRefusedIssue();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(app.issues.getAll()).toHaveLength(1);
     expect(screen.getByText('Under the left basin')).toBeVisible();
@@ -189,13 +209,13 @@ describe('an issue that the server refuses', () => {
 
   it('can be corrected, and keeps its time, photo and queued update', async () => {
     const app = await openRefusedIssue();
-    await press('Add update');
+    await pressControl('Add update');
     enterText('What is new?', 'Getting worse');
-    await press('Post update');
+    await pressControl('Post update');
 
-    await press('Edit');
+    await pressControl('Edit');
     enterText('Title', ' Burst pipe ');
-    await press('Submit issue');
+    await pressControl('Submit issue');
 
     const [refused, corrected] = app.network.getRequests('POST /issues').map(({ body }) => body);
     expect(corrected).toEqual({ ...refused, title: 'Burst pipe' });
@@ -206,7 +226,7 @@ describe('an issue that the server refuses', () => {
     await renderIssuesTab({ routes: { 'POST /issues': replyError(404, 'not_found') } });
     await submitIssue(leak);
 
-    await press(/^Leak, .*Not sent/);
+    await pressControl(/^Leak, .*Not sent/);
 
     expect(screen.getByText(/no longer at this centre/)).toBeVisible();
   });
@@ -214,8 +234,8 @@ describe('an issue that the server refuses', () => {
   it('can be discarded, which returns to the list', async () => {
     await openRefusedIssue();
 
-    await press('Discard');
-    await press('Discard');
+    await pressControl('Discard');
+    await pressControl('Discard');
 
     expect(screen.getByText('No issues reported.')).toBeVisible();
   });

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { FormBody } from '@/components/layout/FormBody';
 import { Screen } from '@/components/layout/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/showToast';
 import { useCentreFilter } from '@/features/centres';
+import { useDraftGuard } from '@/features/drafts';
 import { IssueFormFields } from '@/features/issues/IssueFormFields';
 import { useIssueForm, type IssueValues } from '@/features/issues/useIssueForm';
 import { selectFailedItems } from '@/features/outbox';
@@ -34,7 +34,7 @@ export function RaiseIssueScreen({ navigation, route }: RootScreenProps<'RaiseIs
     route.params?.area,
     failedItem,
   );
-  const { discardSheet, allowLeave } = useDiscardGuard(isDirty, clearDraft);
+  const { discardSheet, allowLeave } = useDraftGuard(isDirty, clearDraft);
   const [isDraftNoticeVisible] = useState(isRestored && isDirty);
   const [isPhotoBusy, setIsPhotoBusy] = useState(false);
 

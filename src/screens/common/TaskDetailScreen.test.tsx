@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { api } from '@/api';
-import { advanceTime, buildDailyTask, buildManager, replyError } from '@/test';
+import { buildDailyTask, buildManager, replyError } from '@/test';
 import { renderToday } from '@/test/checklist';
+import { pressControl } from '@/test/formActions';
 import { renderScreen } from '@/test/renderScreen';
 
 import { TaskDetailScreen } from './TaskDetailScreen';
@@ -18,28 +19,23 @@ const doneTask = buildDailyTask({
   photoAttachedAt: '2027-01-11T08:12:00+05:30',
 });
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 describe('for the owner', () => {
   it('opens and completes a task offline', async () => {
     const app = await renderToday([pendingTask]);
     await app.setOnline(false);
 
-    await pressButton('Refill soap');
+    await pressControl('Refill soap');
     expect(screen.getByText('Use the big bottle.')).toBeOnTheScreen();
-    await pressButton('Mark done');
+    await pressControl('Mark done');
 
     expect(screen.getByText('Done by Asha Nair')).toBeOnTheScreen();
   });
 
   it('keeps the photo after an undo', async () => {
     await renderToday([doneTask, pendingTask]);
-    await pressButton('Wipe mirrors, Done 08:12');
+    await pressControl('Wipe mirrors, Done 08:12');
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByText('Not done')).toBeOnTheScreen();
     expect(screen.getByTestId('photo-full')).toBeOnTheScreen();
@@ -47,9 +43,9 @@ describe('for the owner', () => {
 
   it('replaces the photo and keeps the completion', async () => {
     const app = await renderToday([doneTask, pendingTask]);
-    await pressButton('Wipe mirrors, Done 08:12');
+    await pressControl('Wipe mirrors, Done 08:12');
 
-    await pressButton('Replace photo');
+    await pressControl('Replace photo');
 
     const [{ body }] = app.network.getRequests('PUT /tasks/:id/photo');
     expect(screen.getByTestId('photo-full').props.source[0].uri).toContain(body.photoKey);
@@ -59,7 +55,7 @@ describe('for the owner', () => {
   it('shows who added the photo and when in the viewer', async () => {
     await renderToday([doneTask, pendingTask]);
 
-    await pressButton('View photo: Wipe mirrors');
+    await pressControl('View photo: Wipe mirrors');
 
     expect(screen.getByText('Asha Nair · Today at 08:12')).toBeOnTheScreen();
   });
