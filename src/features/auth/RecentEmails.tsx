@@ -6,10 +6,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { recentEmailRemoved, selectRecentEmails } from '@/features/preferences';
 import { useAppDispatch, useAppSelector } from '@/store';
+import { useIsWindowNarrow } from '@/theme/useIsWindowNarrow';
 
 export function RecentEmails({ onSelect }: { onSelect: (email: string) => void }) {
   const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
+  const isWindowNarrow = useIsWindowNarrow();
   const emails = useAppSelector(selectRecentEmails);
 
   if (emails.length === 0) return null;
@@ -21,7 +23,7 @@ export function RecentEmails({ onSelect }: { onSelect: (email: string) => void }
           title={email}
           titleVariant="body"
           label={t('signIn.useEmail', { email })}
-          leading={<Icon name="history-line" color="muted" />}
+          leading={!isWindowNarrow && <Icon name="history-line" color="muted" />}
           onPress={() => onSelect(email)}
           trailingAction={
             <IconButton

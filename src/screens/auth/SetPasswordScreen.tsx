@@ -7,7 +7,7 @@ import { useFormSubmit } from '@/components/form/useFormSubmit';
 import { FormBody } from '@/components/layout/FormBody';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
-import { Stack } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { emptyNewPassword, NewPasswordFields } from '@/features/auth/NewPasswordFields';
 import { signOut, useCurrentUser } from '@/features/session';
@@ -40,7 +40,7 @@ export function SetPasswordScreen() {
         <FormProvider {...form}>
           <NewPasswordFields onSubmit={submission.submit} />
         </FormProvider>
-        <Stack gap="none" align="center">
+        <Row justify="space-between" wrap>
           <Button
             variant="text"
             compact
@@ -49,7 +49,7 @@ export function SetPasswordScreen() {
             onPress={() => dispatch(signOut())}
           />
           <LanguageButton />
-        </Stack>
+        </Row>
       </FormBody>
     </Screen>
   );
