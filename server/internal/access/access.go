@@ -121,3 +121,16 @@ func GetCentreIDs(centres []model.Centre) database.UUIDArray {
 	}
 	return centreIDs
 }
+
+// ListStaffIDs returns the active staff of centreIDs.
+func ListStaffIDs(db *gorm.DB, centreIDs database.UUIDArray) ([]uuid.UUID, error) {
+	var staffIDs []uuid.UUID
+	err := db.Raw(`
+		SELECT users.id FROM centre_members member JOIN users ON users.id = member.user_id
+		WHERE member.centre_id = ANY(CAST(? AS uuid[])) AND users.active AND users.role = 'staff'`,
+		centreIDs).Scan(&staffIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("list staff of %d centres: %w", len(centreIDs), err)
+	}
+	return staffIDs, nil
+}

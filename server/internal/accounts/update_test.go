@@ -21,9 +21,7 @@ func (f fixture) updateStaff(changes api.UserUpdateInput) api.User {
 func (f fixture) completeOneOfThreeTasks() {
 	taskSet, _ := f.CreateTaskSet(f.team, 3)
 	f.AssignTaskSet(taskSet, f.team.Centre, &f.team.Staff.ID)
-	staff := f.As(f.team.Staff)
-	completion := api.TaskCompletionInput{ClientID: uuid.New(), CompletedAt: f.Clock.Now()}
-	staff.Post("/tasks/"+staff.LoadTodayTasks()[0].ID.String()+"/complete", completion).RequireStatus(http.StatusOK)
+	f.CompleteFirstTasks(f.team.Staff, 1)
 }
 
 func (f fixture) countTodayTasks(centre model.Centre) int {

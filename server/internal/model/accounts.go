@@ -1,4 +1,4 @@
-// Package model defines one struct for each table. Any package reads a table; only its owner writes it.
+// Package model defines the structs of table rows. Any package reads a table; only its owner writes it.
 package model
 
 import (

@@ -55,15 +55,3 @@ type TaskEvent struct {
 	ReceivedAt time.Time
 	PhotoKey   *uuid.UUID
 }
-
-// DailyProgress is a row of daily_progress.
-type DailyProgress struct {
-	CentreID   uuid.UUID
-	Date       localdate.Date
-	UserID     uuid.UUID
-	DoneCount  int
-	TotalCount int
-}
-
-// TableName overrides the plural that GORM derives.
-func (DailyProgress) TableName() string { return "daily_progress" }

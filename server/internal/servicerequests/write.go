@@ -3,6 +3,7 @@ package servicerequests
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,6 +11,7 @@ import (
 	"walkround/server/api"
 	"walkround/server/internal/access"
 	"walkround/server/internal/alerts"
+	"walkround/server/internal/database"
 	"walkround/server/internal/eventstream"
 	"walkround/server/internal/idempotency"
 	"walkround/server/internal/input"
@@ -101,13 +103,11 @@ func (s *Service) SetServiceRequestStatus(
 }
 
 func (s *Service) alertOtherStaff(tx *gorm.DB, actor access.Actor, request model.ServiceRequest) ([]eventstream.Event, error) {
-	var recipientIDs []uuid.UUID
-	err := tx.Table("centre_members m").Joins("JOIN users u ON u.id = m.user_id").
-		Where("m.centre_id = ? AND u.active AND u.role = ? AND u.id <> ?", request.CentreID, api.RoleStaff, actor.UserID).
-		Pluck("u.id", &recipientIDs).Error
+	staffIDs, err := access.ListStaffIDs(tx, database.UUIDArray{request.CentreID})
 	if err != nil {
-		return nil, fmt.Errorf("list staff of centre %s: %w", request.CentreID, err)
+		return nil, err
 	}
+	recipientIDs := slices.DeleteFunc(staffIDs, func(staffID uuid.UUID) bool { return staffID == actor.UserID })
 	newAlerts := make([]model.Alert, len(recipientIDs))
 	for index, userID := range recipientIDs {
 		newAlerts[index] = model.Alert{

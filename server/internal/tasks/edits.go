@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"walkround/server/api"
+	"walkround/server/internal/access"
 	"walkround/server/internal/calendar"
 	"walkround/server/internal/database"
 	"walkround/server/internal/eventstream"
@@ -45,7 +46,7 @@ func ResyncUsers(tx *gorm.DB, organisationID uuid.UUID, userIDs database.UUIDArr
 
 // ResyncCentre is ResyncUsers for all of a centre's staff.
 func ResyncCentre(tx *gorm.DB, centre model.Centre, now time.Time) ([]eventstream.Event, error) {
-	staffIDs, err := ListStaffIDs(tx, database.UUIDArray{centre.ID})
+	staffIDs, err := access.ListStaffIDs(tx, database.UUIDArray{centre.ID})
 	if err != nil {
 		return nil, err
 	}
@@ -91,19 +92,6 @@ func ApplyAbsence(tx *gorm.DB, organisationID uuid.UUID, absence model.Absence) 
 		return nil, err
 	}
 	return buildEditEvents(organisationID, changedDays), nil
-}
-
-// ListStaffIDs returns the active staff of centreIDs.
-func ListStaffIDs(db *gorm.DB, centreIDs database.UUIDArray) ([]uuid.UUID, error) {
-	var staffIDs []uuid.UUID
-	err := db.Raw(`
-		SELECT users.id FROM centre_members member JOIN users ON users.id = member.user_id
-		WHERE member.centre_id = ANY(CAST(? AS uuid[])) AND users.active AND users.role = 'staff'`,
-		centreIDs).Scan(&staffIDs).Error
-	if err != nil {
-		return nil, fmt.Errorf("list staff of %d centres: %w", len(centreIDs), err)
-	}
-	return staffIDs, nil
 }
 
 // buildEditEvents notifies the staff and managers of each centre in changedDays once.

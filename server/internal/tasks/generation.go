@@ -103,7 +103,7 @@ func generateCurrentDays(db *gorm.DB, organisationID uuid.UUID, centres []model.
 			return nil
 		}
 
-		staffIDs, err := ListStaffIDs(tx, dueCentreIDs)
+		staffIDs, err := access.ListStaffIDs(tx, dueCentreIDs)
 		if err != nil {
 			return err
 		}

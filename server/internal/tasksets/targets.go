@@ -14,7 +14,6 @@ import (
 	"walkround/server/internal/database"
 	"walkround/server/internal/input"
 	"walkround/server/internal/model"
-	"walkround/server/internal/tasks"
 )
 
 // assignmentTargets is whom a request assigns to: each of userIDs at each centre of currentDays.
@@ -75,7 +74,7 @@ func requireStaffIDs(tx *gorm.DB, centre model.Centre, userIDs []uuid.UUID) ([]*
 	if len(userIDs) == 0 {
 		return nil, apperror.InvalidField("userIds", api.FieldErrorRequired)
 	}
-	staffIDs, err := tasks.ListStaffIDs(tx, database.UUIDArray{centre.ID})
+	staffIDs, err := access.ListStaffIDs(tx, database.UUIDArray{centre.ID})
 	if err != nil {
 		return nil, err
 	}
