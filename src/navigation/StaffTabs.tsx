@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { createTabIcon } from '@/components/layout/createTabIcon';
+import { useMyIssuesSubscription } from '@/features/issues/issuePages';
 import { useOpenRequestCount } from '@/features/serviceRequests/useServiceRequestList';
+import { useVisitorsSubscription } from '@/features/visitors/useVisitorList';
 import { IssuesScreen } from '@/screens/common/IssuesScreen';
 import { ServiceRequestsScreen } from '@/screens/common/ServiceRequestsScreen';
 import { SettingsScreen } from '@/screens/common/SettingsScreen';
@@ -13,6 +15,9 @@ import { renderTabBar, screenOptions, Tabs } from './navigators';
 export function StaffTabs() {
   const { t } = useTranslation(['navigation', 'serviceRequests']);
   const openRequestCount = useOpenRequestCount();
+  // A tab mounts on its first visit, by when the phone may be offline.
+  useMyIssuesSubscription();
+  useVisitorsSubscription();
 
   return (
     <Tabs.Navigator screenOptions={screenOptions} tabBar={renderTabBar}>
