@@ -41,10 +41,12 @@ defineScreen({ name: 'forgot-password', open: openForgotPassword });
 defineScreen({
   name: 'forgot-password-code',
   open: async (context) => {
-    const { phone, t } = context;
+    const { phone, page, t } = context;
     await openForgotPassword(context);
     await phone.getButton(t('auth:reset.sendCode')).click();
     await expect(phone.getField(t('auth:reset.code'))).toBeVisible();
+    // The resend countdown would change the page every second.
+    await page.clock.setFixedTime(Date.now());
   },
 });
 

@@ -20,10 +20,12 @@ function compareIssues(first: Issue, second: Issue): number {
   );
 }
 
+const getListTimes = (list?: SavedList) => ({ ...list, status: 'fulfilled' });
+
 /** Returns the counts of `list`, plus the issues raised on this phone since it was requested. */
 function useStatusCounts(list: SavedList | undefined, isInScope: (issue: Issue) => boolean) {
   const listedIssues = getPageItems(list?.data);
-  const records = useRecordList('issue', listedIssues, { ...list, status: 'fulfilled' });
+  const records = useRecordList('issue', listedIssues, getListTimes(list));
   const listedIds = new Set(listedIssues.map(({ id }) => id));
   const newIssueCount = records.filter(
     (issue) => issue.version <= 1 && !listedIds.has(issue.id) && isInScope(issue),
@@ -37,7 +39,8 @@ export function useIssueList(filter: IssueFilter) {
   const { status, scope, centreId } = filter;
   const userId = useCurrentUser().id;
   const pagesQuery = useIssuePagesInfiniteQuery(filter);
-  const siblingLists = useAppSelector(selectSavedLists).filter(
+  const savedLists = useAppSelector(selectSavedLists);
+  const siblingLists = savedLists.filter(
     ({ originalArgs }) => originalArgs.scope === scope && originalArgs.centreId === centreId,
   );
 
@@ -54,7 +57,10 @@ export function useIssueList(filter: IssueFilter) {
           fulfilledTimeStamp: openList.fulfilledTimeStamp,
         }
       : pagesQuery;
-  const records = useRecordList('issue', getPageItems(getQueryData(query)), query);
+  const data = getQueryData(query);
+  // A reply that is older than any saved list can be out of date, so it does not stand in for data.
+  const queryTimes = data ? query : getListTimes(savedLists[0]);
+  const records = useRecordList('issue', getPageItems(data), queryTimes);
   const isInScope = (issue: Issue) =>
     (!centreId || issue.centreId === centreId) &&
     (scope === 'all' || issue.raisedBy === userId || issue.assigneeId === userId);
