@@ -14,9 +14,12 @@ import { DayChart } from '@/features/reports/DayChart';
 import { ExportSheet } from '@/features/reports/ExportSheet';
 import { MissedTasks } from '@/features/reports/MissedTasks';
 import { PeriodSelect } from '@/features/reports/PeriodSelect';
-import { getPeriodRange, type ReportPeriod } from '@/features/reports/reportPeriod';
+import {
+  formatReportRange,
+  getPeriodRange,
+  type ReportPeriod,
+} from '@/features/reports/reportPeriod';
 import { ReportStats } from '@/features/reports/ReportStats';
-import { formatDateRange } from '@/i18n/format';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function ReportsScreen({ navigation }: RootScreenProps<'Reports'>) {
@@ -29,7 +32,7 @@ export function ReportsScreen({ navigation }: RootScreenProps<'Reports'>) {
   const range = getPeriodRange(period, today);
   const query = useGetReportSummaryQuery({ ...range, centreId });
   const summary = getQueryData(query);
-  const rangeText = formatDateRange(range.startDate, range.endDate);
+  const rangeText = formatReportRange(range, today);
 
   return (
     <Screen
