@@ -9,6 +9,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/features/connection';
 import { formatDateTime } from '@/i18n/format';
+import { formatUserName } from '@/i18n/formatUserName';
 
 import { countDays, formatAbsenceDates } from './absenceDates';
 
@@ -40,7 +41,9 @@ export function AbsenceCard({ absence, today, onUndo }: AbsenceCardProps) {
       </Row>
       <Row>
         <Stack fill gap="none">
-          <Text color="muted">{t('markedBy', { name: absence.createdByName })}</Text>
+          <Text color="muted">
+            {t('markedBy', { name: formatUserName(absence.createdByName) })}
+          </Text>
           <Text variant="caption" color="muted">
             {formatDateTime(absence.createdAt, nowMs)}
           </Text>

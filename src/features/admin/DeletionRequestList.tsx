@@ -13,11 +13,13 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { getQueryData, QueryFallback, type QueryResult, useRefresh } from '@/features/connection';
 import { formatDateTime } from '@/i18n/format';
+import { useIsWindowNarrow } from '@/theme/useIsWindowNarrow';
 
 import { EraseUserSheet } from './EraseUserSheet';
 
 export function DeletionRequestList({ query }: { query: QueryResult<DeletionRequestPage> }) {
   const { t } = useTranslation('admin');
+  const isWindowNarrow = useIsWindowNarrow();
   // The request stays selected while its sheet closes.
   const [selectedRequest, setSelectedRequest] = useState<DeletionRequest>();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -35,7 +37,7 @@ export function DeletionRequestList({ query }: { query: QueryResult<DeletionRequ
         renderItem={({ item: request }) => (
           <Card>
             <Row>
-              <Avatar name={request.userName} />
+              {!isWindowNarrow && <Avatar name={request.userName} />}
               <Stack gap="none" fill>
                 <Text variant="bodyStrong">{request.userName}</Text>
                 <Text color="muted">{request.userEmail}</Text>

@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { formatUserName } from '@/i18n/formatUserName';
 import { spacing } from '@/theme';
 
 import { getCompletionTone } from './completionTone';
@@ -29,7 +30,8 @@ export const EmployeeRow = memo(function EmployeeRow({
   onPress,
 }: EmployeeRowProps) {
   const { t } = useTranslation('progress');
-  const { displayName, centreName, completionPercent: percent, absenceKind } = employee;
+  const { centreName, completionPercent: percent, absenceKind } = employee;
+  const displayName = formatUserName(employee.displayName);
   const tone = getCompletionTone(percent ?? 0, threshold);
   const absence = absenceKind && t(`absence.${absenceKind}`);
   const percentText = percent !== null && `${percent}%`;

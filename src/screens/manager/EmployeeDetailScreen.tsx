@@ -16,6 +16,7 @@ import { DateStepper } from '@/features/progress/DateStepper';
 import { EmployeeTaskRow } from '@/features/progress/EmployeeTaskRow';
 import { buildTaskSections, type TaskSectionItem } from '@/features/progress/taskSections';
 import { useCurrentDates, useRefetchAtMidnight } from '@/features/progress/useCurrentDates';
+import { formatUserName } from '@/i18n/formatUserName';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
@@ -57,7 +58,7 @@ export function EmployeeDetailScreen({ navigation, route }: RootScreenProps<'Emp
   return (
     <Screen
       leading="back"
-      title={employee?.displayName ?? displayName}
+      title={formatUserName(employee?.displayName ?? displayName)}
       action={
         employee && (
           <IconButton
