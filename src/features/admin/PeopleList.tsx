@@ -7,8 +7,7 @@ import { SearchField } from '@/components/form/SearchField';
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { List } from '@/components/layout/List';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryFallback, useRefresh } from '@/features/connection';
-import { usePaging } from '@/features/connection/usePaging';
+import { QueryFallback, usePaging, useRefresh } from '@/features/connection';
 import { useCurrentUser } from '@/features/session';
 import { useAppDispatch } from '@/store';
 

@@ -7,7 +7,7 @@ import {
   type EmployeeList,
   type ListEmployeesApiArg,
 } from '@/api';
-import { usePaging } from '@/features/connection/usePaging';
+import { usePaging } from '@/features/connection';
 
 type EmployeeFilter = Omit<ListEmployeesApiArg, 'cursor'>;
 

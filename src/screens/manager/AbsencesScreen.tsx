@@ -13,9 +13,14 @@ import { formatAbsenceDates } from '@/features/absences/absenceDates';
 import { AbsenceForm } from '@/features/absences/AbsenceForm';
 import { useAbsencePagesInfiniteQuery } from '@/features/absences/absencePages';
 import { useCentreToday } from '@/features/centres/useCentreToday';
-import { getQueryData, QueryFallback, SyncBanner, useRefresh } from '@/features/connection';
+import {
+  getQueryData,
+  QueryFallback,
+  SyncBanner,
+  usePaging,
+  useRefresh,
+} from '@/features/connection';
 import { ConfirmWriteSheet } from '@/features/connection/ConfirmWriteSheet';
-import { usePaging } from '@/features/connection/usePaging';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function AbsencesScreen({ route }: RootScreenProps<'Absences'>) {

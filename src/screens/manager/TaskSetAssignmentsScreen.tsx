@@ -7,9 +7,14 @@ import { Screen } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { showToast } from '@/components/ui/showToast';
-import { getQueryData, QueryFallback, SyncBanner, useRefresh } from '@/features/connection';
+import {
+  getQueryData,
+  QueryFallback,
+  SyncBanner,
+  usePaging,
+  useRefresh,
+} from '@/features/connection';
 import { ConfirmWriteSheet } from '@/features/connection/ConfirmWriteSheet';
-import { usePaging } from '@/features/connection/usePaging';
 import { useAssignmentPagesInfiniteQuery } from '@/features/taskSets/assignmentPages';
 import { AssignmentRow, getAssigneeName } from '@/features/taskSets/AssignmentRow';
 import { AssignSheet } from '@/features/taskSets/AssignSheet';
