@@ -17,7 +17,10 @@ async function openForgotPassword({ phone, t, team }: ScreenContext): Promise<vo
   await phone.getButton(t('auth:signIn.forgot')).click();
 }
 
-defineScreen({ name: 'sign-in' });
+defineScreen({
+  name: 'sign-in',
+  open: ({ phone, t }) => phone.getButton(t('auth:signIn.submit')).waitFor(),
+});
 
 defineScreen({
   name: 'sign-in-wrong-details',
