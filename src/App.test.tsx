@@ -36,7 +36,7 @@ it('keeps an unstored tick when Android recreates the activity', async () => {
   unmount();
   render(<App />);
 
-  expect(await screen.findByText('1 of 1 done')).toBeOnTheScreen();
+  expect(await screen.findByRole('checkbox', { name: 'Mop floors' })).toBeChecked();
 });
 
 it('offers a retry when a screen throws', async () => {
