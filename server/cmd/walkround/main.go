@@ -59,7 +59,7 @@ func runCommand(ctx context.Context, call invocation) error {
 		call.arguments = call.arguments[1:]
 		err = command(ctx, call)
 	} else if err = parseFlags(newFlagSet(), call.arguments); err == nil {
-		err = errors.New(usage)
+		err = fmt.Errorf("a command is required\n\n%s", usage)
 	}
 	if errors.Is(err, flag.ErrHelp) {
 		_, err = fmt.Fprintln(call.output, usage)

@@ -12,9 +12,9 @@ import (
 	"walkround/server/internal/model"
 )
 
-func (f fixture) updateStaff(changes api.UserUpdateInput) api.User {
+func (f fixture) updateStaff(changes api.UserUpdateInput) {
 	f.T.Helper()
-	return apitest.Decode[api.User](patchUser(f.admin, f.team.Staff, changes))
+	patchUser(f.admin, f.team.Staff, changes).RequireStatus(http.StatusOK)
 }
 
 // completeOneOfThreeTasks gives the staff member three personal tasks today, and completes one.

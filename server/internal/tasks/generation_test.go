@@ -14,7 +14,6 @@ import (
 	"walkround/server/internal/tasks"
 )
 
-
 func (f fixture) generateDailyTasks() {
 	require.NoError(f.T, f.App.Services.Tasks.GenerateDailyTasks(f.T.Context()))
 }

@@ -19,9 +19,9 @@ func (f *fixture) markAway(startDate, endDate localdate.Date) api.Absence {
 	return apitest.Decode[api.Absence](f.manager.Post("/absences", body))
 }
 
-func (f *fixture) markClosed(startDate, endDate localdate.Date) api.Absence {
+func (f *fixture) markClosed(startDate, endDate localdate.Date) {
 	body := api.AbsenceInput{ClientID: uuid.New(), CentreID: &f.team.Centre.ID, StartDate: startDate, EndDate: endDate}
-	return apitest.Decode[api.Absence](f.manager.Post("/absences", body))
+	f.manager.Post("/absences", body).RequireStatus(http.StatusOK)
 }
 
 func (f *fixture) cancelAbsence(absence api.Absence) {
