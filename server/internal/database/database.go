@@ -14,6 +14,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -42,7 +43,7 @@ func OpenConfig(ctx context.Context, connectionConfig *pgx.ConnConfig, maxConnec
 	connectionConfig.ConnectTimeout = connectTimeout
 	maps.Copy(connectionConfig.RuntimeParams, SessionSettings)
 
-	pool := stdlib.OpenDB(*connectionConfig)
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(sendUUIDsAsText))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(time.Minute)
@@ -57,6 +58,18 @@ func OpenConfig(ctx context.Context, connectionConfig *pgx.ConnConfig, maxConnec
 		DisableAutomaticPing:   true,
 		CreateBatchSize:        1000,
 	})
+}
+
+// sendUUIDsAsText suits uuid.UUID and UUIDArray, whose Value is text. For the binary format, pgx would
+// build an error for each such parameter and then parse it again.
+func sendUUIDsAsText(_ context.Context, connection *pgx.Conn) error {
+	types := connection.TypeMap()
+	for _, oid := range []uint32{pgtype.UUIDOID, pgtype.UUIDArrayOID} {
+		if builtIn, isKnown := types.TypeForOID(oid); isKnown {
+			types.RegisterType(&pgtype.Type{Name: builtIn.Name, OID: oid, Codec: &pgtype.TextFormatOnlyCodec{Codec: builtIn.Codec}})
+		}
+	}
+	return nil
 }
 
 // Close closes the pool of db.
