@@ -29,6 +29,7 @@ const (
 )
 
 // syncStatement compares the expected tasks with the stored ones, and writes only the difference.
+// The LIMIT in stored keeps PostgreSQL from scanning all of centre_days, which grows with history.
 const syncStatement = `
 	WITH slot AS (
 		SELECT member.user_id, day.centre_id, day.date
@@ -49,7 +50,8 @@ const syncStatement = `
 		JOIN task_templates template ON template.task_set_id = assigned_set.task_set_id AND template.archived_at IS NULL
 	), stored AS (
 		SELECT task.*, task.completed_at IS NULL AND day.ends_at > @now AS is_editable
-		FROM daily_tasks task JOIN centre_days day USING (centre_id, date)
+		FROM daily_tasks task,
+			LATERAL (SELECT ends_at FROM centre_days WHERE centre_id = task.centre_id AND date = task.date LIMIT 1) day
 		WHERE task.user_id = ANY(CAST(@userIDs AS uuid[])) AND task.date >= @earliestDate
 	), difference AS MATERIALIZED (
 		SELECT expected.*, stored.id AS task_id, stored.centre_id AS stored_centre_id, stored.date AS stored_date
