@@ -37,6 +37,7 @@ export class Phone {
       phone.isOffline ? route.abort('internetdisconnected') : route.fallback(),
     );
     await page.goto('/');
+    await expect(phone.getButton(phone.t('auth:signIn.submit'))).toBeVisible();
     return phone;
   }
 

@@ -23,6 +23,8 @@ const crossfadePoint = 0.7;
 export interface HeaderRingContent {
   /** Null shows a skeleton in place of the percentage, and of `content` when that is absent. */
   percent: number | null;
+  /** With a null `percent`: there is nothing to count, so the ring shows a dash. */
+  isEmpty?: boolean;
   /** Accessibility label of the ring. */
   label?: string;
   /** Shown beside the ring. */
@@ -39,6 +41,7 @@ interface HeaderRingProps extends HeaderRingContent {
 /** The ring row of the header. On scroll it gives way to a slim bar, without a layout change. */
 export function HeaderRing({
   percent,
+  isEmpty,
   label,
   content,
   collapseOffset,
@@ -77,7 +80,7 @@ export function HeaderRing({
     >
       <Animated.View style={ringStyle}>
         <Row gap="lg">
-          <ProgressRing percent={percent} label={label} size={isWindowNarrow ? 80 : 96} />
+          <ProgressRing percent={percent} isEmpty={isEmpty} label={label} size={isWindowNarrow ? 80 : 96} />
           <Stack gap="xs" fill>
             {content ??
               (percent === null && (

@@ -18,11 +18,13 @@ const circle = { cx: 48, cy: 48, r: radius, fill: 'none', strokeWidth: 10 } as c
 interface ProgressRingProps {
   /** 0 to 100. Null draws the empty track as a loading skeleton. */
   percent: number | null;
+  /** With a null `percent`: there is nothing to count, so the ring shows a dash. */
+  isEmpty?: boolean;
   label?: string;
   size?: number;
 }
 
-export function ProgressRing({ percent, label, size = defaultSize }: ProgressRingProps) {
+export function ProgressRing({ percent, isEmpty, label, size = defaultSize }: ProgressRingProps) {
   const { t } = useTranslation();
   const animatedPercent = useSharedValue(percent ?? 0);
 
@@ -58,12 +60,12 @@ export function ProgressRing({ percent, label, size = defaultSize }: ProgressRin
           />
         </Svg>
       </View>
-      {percent !== null && (
+      {(percent !== null || isEmpty) && (
         <Text
           variant="title"
           allowFontScaling={false}
           style={{ fontSize: size / 4 }}
-        >{`${percent}%`}</Text>
+        >{percent === null ? '–' : `${percent}%`}</Text>
       )}
     </View>
   );

@@ -77,6 +77,7 @@ export function EmployeeDetailScreen({ navigation, route }: RootScreenProps<'Emp
       }
       ring={{
         percent: data?.employee.completionPercent ?? null,
+        isEmpty: Boolean(data) || query.isError,
         content: (
           <>
             <Text color="headerMuted" numberOfLines={1}>
