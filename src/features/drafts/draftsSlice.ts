@@ -33,7 +33,9 @@ export const draftsSlice = createSlice({
 
 const { draftSaved, draftRemoved } = draftsSlice.actions;
 
-const selectDraftId = (state: RootState, key: string) => `${selectUserId(state)}/${key}`;
+const getDraftId = (userId: string | undefined, key: string) => `${userId}/${key}`;
+
+const selectDraftId = (state: RootState, key: string) => getDraftId(selectUserId(state), key);
 
 export function selectDraft<Values>(state: RootState, key: string): Draft<Values> | undefined {
   return state.drafts.entries[selectDraftId(state, key)] as Draft<Values> | undefined;
@@ -52,6 +54,10 @@ export function saveDraft(key: string, values: object, clientId?: string): AppTh
     dispatch(draftSaved({ draftId: selectDraftId(state, key), draft }));
   };
 }
+
+/** Saves `values` for a user whose session has ended. */
+export const saveDraftOfUser = (userId: string | undefined, key: string, values: object) =>
+  draftSaved({ draftId: getDraftId(userId, key), draft: { clientId: createClientId(), values } });
 
 export function removeDraft(key: string): AppThunk {
   return (dispatch, getState) => void dispatch(draftRemoved(selectDraftId(getState(), key)));

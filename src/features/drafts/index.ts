@@ -1,3 +1,3 @@
-export { removeDraft, saveDraft, selectDraft } from './draftsSlice';
+export { removeDraft, saveDraft, saveDraftOfUser, selectDraft } from './draftsSlice';
 export { useDraft, useDraftForm } from './useDraft';
 export { useDraftGuard } from './useDraftGuard';

@@ -1,6 +1,6 @@
 import { createClientId, type PhotoSource } from '@/api';
 import { getServerTimeMs } from '@/features/connection/connectionSlice';
-import { removeDraft, saveDraft, selectDraft } from '@/features/drafts';
+import { removeDraft, saveDraft, saveDraftOfUser, selectDraft } from '@/features/drafts';
 import { enqueueCompletion, enqueueTaskPhoto, type TaskTarget } from '@/features/outbox/enqueue';
 import { itemPhotoReplaced } from '@/features/outbox/outboxSlice';
 import { selectUserId } from '@/features/session';
@@ -30,6 +30,8 @@ export interface Capture extends CaptureRequest {
   id: string;
   userId: string | undefined;
   startedAtMs: number;
+  /** A photo that arrived after the session ended. It is delivered at the next sign-in. */
+  photo?: LocalPhoto;
 }
 
 /** Returns the signed-in user's capture whose photo has not reached its target yet. */
@@ -81,8 +83,14 @@ export function finishCapture(
   pickedUri: string | null,
 ): AppThunk<Promise<ImportResult | null>> {
   return async (dispatch, getState, { services }) => {
-    const result = pickedUri ? await importPhoto(services, pickedUri, capture.source) : null;
-    if (selectUserId(getState()) !== capture.userId) return null;
+    const imported = pickedUri ? await importPhoto(services, pickedUri, capture.source) : null;
+    const result = capture.photo ? { photo: capture.photo } : imported;
+    if (selectUserId(getState()) !== capture.userId) {
+      dispatch(
+        saveDraftOfUser(capture.userId, captureDraftKey, { ...capture, photo: result?.photo }),
+      );
+      return null;
+    }
 
     if (result?.photo) dispatch(deliverPhoto(capture, result.photo));
     // A later capture can have begun during the import.

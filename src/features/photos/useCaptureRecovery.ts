@@ -10,7 +10,7 @@ import { useAppStore } from '@/store';
 import { finishCapture, selectUnfinishedCapture, type Capture } from './captureThunks';
 
 /**
- * Finishes a capture during which Android ended the process, and reopens the form that it belongs
+ * Finishes a capture during which Android ended the process or the session ended, and reopens the form that it belongs
  * to. Call it once, where the signed-in screens mount.
  */
 export function useCaptureRecovery(): void {
@@ -22,7 +22,9 @@ export function useCaptureRecovery(): void {
   useEffect(() => {
     async function recoverCapture(capture: Capture) {
       const deviceTimeMs = capture.startedAtMs - selectClockSkewMs(store.getState());
-      const pickedUri = await photoPicker.getPendingUri(deviceTimeMs).catch(() => null);
+      const pickedUri = capture.photo
+        ? null
+        : await photoPicker.getPendingUri(deviceTimeMs).catch(() => null);
       const result = await store.dispatch(finishCapture(capture, pickedUri));
       if (capture.target.kind === 'draft' && capture.route) {
         navigation.dispatch(CommonActions.navigate(capture.route.name, capture.route.params));

@@ -180,6 +180,21 @@ describe('a photo that cannot be used', () => {
   });
 });
 
+it('keeps a photo that arrives after the session ended for the next sign-in', async () => {
+  const app = await renderApp({ routes: buildTaskRoutes(tasks) });
+  let resolvePick;
+  app.services.photoPicker.pick.mockReturnValue(new Promise((resolve) => (resolvePick = resolve)));
+  await tickRequiredTask();
+  await app.signOut();
+  resolvePick('file:///cache/late.jpg');
+  await advanceTime();
+
+  await app.signIn(buildUser());
+  await advanceTime();
+
+  expect(getCheckbox('Mop floors')).toBeChecked();
+});
+
 describe('when Android ends the process behind the camera', () => {
   async function endProcessDuringCapture() {
     const app = await renderApp({ routes: buildTaskRoutes(tasks) });
