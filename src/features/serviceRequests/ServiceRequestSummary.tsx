@@ -72,4 +72,4 @@ export function ServiceRequestSummary({
 }
 
 // Below this width the button wraps to its own line.
-const styles = StyleSheet.create({ details: { flexGrow: 1, flexShrink: 1, flexBasis: 130 } });
+const styles = StyleSheet.create({ details: { flexGrow: 1, flexShrink: 1 } });

@@ -60,6 +60,20 @@ it('loads done requests when open ones fill the first page', async () => {
   expect(screen.getByText('Coffee spill')).toBeOnTheScreen();
 });
 
+it('keeps a queued change in the open count under the done filter of a long list', async () => {
+  const statusCounts = { open: 80, done: 1 };
+  const app = await renderRequests(({ query }) => {
+    if (query.status === 'done') return buildPage([doneRequest], { statusCounts });
+    return buildPage([openRequest], { statusCounts, nextCursor: query.cursor ? null : 'next' });
+  });
+  await app.setOnline(false);
+  await pressControl('Mark done: Tea for eight');
+
+  await pressControl('Done 2', 'radio');
+
+  expect(screen.getByRole('radio', { name: 'Open 79' })).toBeOnTheScreen();
+});
+
 it('counts a request as done while the change is queued', async () => {
   const app = await renderRequests(bothRequests);
   await app.setOnline(false);

@@ -45,7 +45,10 @@ export function useServiceRequestList({ centreId, status }: RequestFilter) {
   const query = usesDoneQuery ? doneQuery : allQuery;
 
   const data = getQueryData(query);
-  const fetchedRequests = getPageItems(data);
+  // The open requests stay in the list, so that a queued change leaves one count and joins the other.
+  const fetchedRequests = usesDoneQuery
+    ? getPageItems({ pages: [...(getQueryData(allQuery)?.pages ?? []), ...(data?.pages ?? [])] })
+    : getPageItems(data);
   const requests = useRecordList('serviceRequest', fetchedRequests, query).filter(
     (request) => !centreId || request.centreId === centreId,
   );
