@@ -24,7 +24,8 @@ it('keeps the splash screen until the stored session is loaded, then shows its t
 });
 
 it('keeps an unstored tick when Android recreates the activity', async () => {
-  const checklist = buildChecklist([buildDailyTask({ title: 'Mop floors' })]);
+  // The second task keeps the area open: a complete area is collapsed when the screen mounts.
+  const checklist = buildChecklist([buildDailyTask({ title: 'Mop floors' }), buildDailyTask()]);
   const { services, network } = createTestApp({ routes: { 'GET /tasks/today': checklist } });
   const App = createApp({ services, apiBaseUrl: testBaseUrl });
   const { unmount } = render(<App />);
