@@ -80,7 +80,12 @@ export function HeaderRing({
     >
       <Animated.View style={ringStyle}>
         <Row gap="lg">
-          <ProgressRing percent={percent} isEmpty={isEmpty} label={label} size={isWindowNarrow ? 80 : 96} />
+          <ProgressRing
+            percent={percent}
+            isEmpty={isEmpty}
+            label={label}
+            size={isWindowNarrow ? 80 : 96}
+          />
           <Stack gap="xs" fill>
             {content ??
               (percent === null && (

@@ -61,11 +61,9 @@ export function ProgressRing({ percent, isEmpty, label, size = defaultSize }: Pr
         </Svg>
       </View>
       {(percent !== null || isEmpty) && (
-        <Text
-          variant="title"
-          allowFontScaling={false}
-          style={{ fontSize: size / 4 }}
-        >{percent === null ? '–' : `${percent}%`}</Text>
+        <Text variant="title" allowFontScaling={false} style={{ fontSize: size / 4 }}>
+          {percent === null ? '–' : `${percent}%`}
+        </Text>
       )}
     </View>
   );
