@@ -67,12 +67,15 @@ test('dragging a task reorders the checklist', async ({ team, openPhone }) => {
   await page.getByTestId('drag-handle').first().hover();
   const handle = await getBounds(page.getByTestId('drag-handle').first());
   const [x, y] = [handle.x + handle.width / 2, handle.y + handle.height / 2];
-  await page.mouse.down();
-  // The drag starts when the row has grown.
-  const restingWidth = (await getBounds(phone.getButton(/^Refill soap/))).width;
-  await expect
-    .poll(async () => (await getBounds(phone.getButton(/^Clean basins/))).width)
-    .toBeGreaterThan(restingWidth);
+  const getWidth = async (title: RegExp) => (await getBounds(phone.getButton(title))).width;
+  // The grid ignores a press until it has measured its rows. The drag starts when the row has grown.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.mouse.down();
+    await expect
+      .poll(() => getWidth(/^Clean basins/), { timeout: 3000 })
+      .toBeGreaterThan(await getWidth(/^Refill soap/));
+  }).toPass({ timeout: 30_000 });
   await page.mouse.move(x, y + handle.height * 1.2, { steps: 10 });
   await expect.poll(async () => (await getTop(/^Refill soap/)) < y).toBe(true);
   await page.mouse.up();
