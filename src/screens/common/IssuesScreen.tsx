@@ -82,7 +82,7 @@ export function IssuesScreen({ navigation, route }: TabScreenProps<'Issues'>) {
       floatingButton={
         <FloatingButton
           label={t('raise.title')}
-          icon="add-line"
+          icon="flag-line"
           onPress={() => navigation.navigate('RaiseIssue')}
         />
       }
